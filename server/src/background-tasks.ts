@@ -1,0 +1,31 @@
+import { setMaxListeners } from 'node:events';
+
+import { pollUntilAborted, type RecurringTask } from './common/polling.js';
+import type { AppContext } from './context.js';
+import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
+import { runJobIfDue } from './modules/jobs/job-runner.js';
+
+/** Run on every instance: each brings one in-memory store up to date with MySQL. */
+const STORE_REFRESH_TASKS: RecurringTask[] = [];
+
+/** Run on one instance at a time. Each is idempotent and catches up after downtime. */
+export const JOBS: RecurringTask[] = [deleteExpiredCredentialsJob];
+
+export async function refreshStores(context: AppContext): Promise<void> {
+  for (const task of STORE_REFRESH_TASKS) {
+    await task.run(context);
+  }
+}
+
+/** Returns a function that stops the tasks and waits for the runs in progress. */
+export function startBackgroundTasks(context: AppContext): () => Promise<void> {
+  const jobTasks = JOBS.map((job) => ({ ...job, run: () => runJobIfDue(context, job) }));
+  const tasks = [...STORE_REFRESH_TASKS, ...jobTasks];
+  const controller = new AbortController();
+  setMaxListeners(tasks.length, controller.signal);
+  const loops = tasks.map((task) => pollUntilAborted(context, task, controller.signal));
+  return async () => {
+    controller.abort();
+    await Promise.all(loops);
+  };
+}

@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+
+import { exitWithError } from './common/operator-error.js';
+import { migrateDatabaseCommand } from './db/migrate-database-command.js';
+
+// `npm --prefix server` changes the working directory; file arguments are relative to the caller's.
+process.chdir(process.env.INIT_CWD ?? '.');
+
+const program = new Command('pepin').description('Operator commands. Each reads DATABASE_URL.');
+
+program.addCommand(migrateDatabaseCommand);
+
+await program.parseAsync().catch(exitWithError);

@@ -1,0 +1,49 @@
+import { getTableName } from 'drizzle-orm';
+import { type RateLimiterAbstract, RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+
+import type { CoreContext } from '../context.js';
+import { rateLimits } from '../db/schema/operations.js';
+import { ApiError } from './api-error.js';
+import { computeSha256 } from './hash.js';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowS: number;
+}
+
+async function consumePoint(
+  limiter: RateLimiterAbstract,
+  { name, maxCount, windowS }: RateLimit,
+  key: string,
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes) {
+      const message = `The ${name} limit is ${maxCount} requests in ${windowS} s`;
+      throw new ApiError('RATE_LIMITED', message, rejection.msBeforeNext);
+    }
+    throw rejection;
+  }
+}
+
+/** Counts one use by `subject` across all instances. Call it outside a transaction. */
+export async function enforceRateLimit(
+  { database }: CoreContext,
+  rateLimit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const limiter = new RateLimiterMySQL({
+    storeClient: database.pool.pool,
+    storeType: 'pool',
+    dbName: database.name,
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: rateLimit.name,
+    points: rateLimit.maxCount,
+    duration: rateLimit.windowS,
+  });
+  await consumePoint(limiter, rateLimit, computeSha256(subject));
+}

@@ -1,0 +1,31 @@
+import { z } from '@hono/zod-openapi';
+
+export const IdSchema = z.string().regex(/^[\w.:~-]{1,64}$/);
+
+export const IdParamsSchema = z.object({ id: IdSchema });
+
+export const InstantSchema = z.iso.datetime();
+
+/** Free text typed by a rider: trimmed, and counted in code points as MySQL counts it. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => text.isWellFormed(), 'contains an unpaired surrogate');
+}
+
+/** A public name: visible characters only, so that two names cannot differ invisibly. */
+export function createNameSchema(minLength: number, maxLength: number): z.ZodString {
+  return createTextSchema(minLength, maxLength).refine(
+    (name) => !/[\p{Cc}\p{Cf}]|[^\S ]| {2}/u.test(name) && /[\p{L}\p{N}]/u.test(name),
+    'needs a letter or digit, single spaces and no control character',
+  );
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodOptional<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().optional() });
+}

@@ -1,0 +1,33 @@
+import type { Clock } from './common/clock.js';
+import type { Logger } from './common/logger.js';
+import type { Mailer } from './common/mailer.js';
+import type { Config } from './config.js';
+import type { Database, Db } from './db/database.js';
+
+interface CoreDependencies {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** What an entry point hands in: the real implementations in production, stand-ins in dev/. */
+export interface AppDependencies extends CoreDependencies {
+  config: Config;
+  mailer: Mailer;
+}
+
+/** What the server and the CLI share. The stores cache data whose only source is MySQL. */
+export interface CoreContext extends CoreDependencies {
+  db: Db;
+}
+
+export type AppContext = CoreContext & AppDependencies;
+
+export function createCoreContext(dependencies: CoreDependencies): CoreContext {
+  const { db } = dependencies.database;
+  return { ...dependencies, db };
+}
+
+export function createAppContext(dependencies: AppDependencies): AppContext {
+  return { ...dependencies, ...createCoreContext(dependencies) };
+}

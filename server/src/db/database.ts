@@ -1,0 +1,57 @@
+import { connect, type Socket } from 'node:net';
+
+import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
+import { createPool, type Pool } from 'mysql2/promise';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 3000;
+const DEFAULT_SOCKET_TIMEOUT_MS = 15_000;
+const SESSION_STATEMENTS = [
+  "SET time_zone = '+00:00', sql_mode = 'TRADITIONAL,ONLY_FULL_GROUP_BY'",
+  'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+];
+
+export type Db = MySql2Database;
+export type Transaction = Parameters<Parameters<Db['transaction']>[0]>[0];
+/** What a query runs on, inside or outside a transaction. */
+export type Executor = Db | Transaction;
+
+export interface Database {
+  url: string;
+  name: string;
+  pool: Pool;
+  db: Db;
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** mysql2 has no default query timeout: a stalled server would hold each connection forever. */
+function openSocket(databaseUrl: string, timeoutMs: number): Socket {
+  const { hostname, port } = new URL(databaseUrl);
+  const socket = connect({ host: hostname, port: Number(port || 3306), noDelay: true });
+  return socket.setTimeout(timeoutMs, () => {
+    socket.destroy(new Error(`The MySQL connection was inactive for ${timeoutMs} ms`));
+  });
+}
+
+export function openDatabase(url: string, socketTimeoutMs = DEFAULT_SOCKET_TIMEOUT_MS): Database {
+  const pool = createPool({
+    uri: url,
+    timezone: 'Z',
+    charset: 'utf8mb4',
+    connectionLimit: POOL_SIZE,
+    connectTimeout: CONNECT_TIMEOUT_MS,
+    stream: () => openSocket(url, socketTimeoutMs),
+  });
+  // MySQL rolls back the transaction of a vanished instance, and frees its row locks, after this.
+  const waitTimeoutS = Math.ceil((2 * socketTimeoutMs) / 1000);
+  pool.pool.on('connection', (connection) => {
+    for (const statement of [...SESSION_STATEMENTS, `SET wait_timeout = ${waitTimeoutS}`]) {
+      connection.query(statement, (error) => error && connection.destroy());
+    }
+  });
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  return { url, name: getDatabaseName(url), pool, db };
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['tests/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each worker opens its own pools; more workers would exceed MySQL's default max_connections.
+    maxWorkers: 4,
+  },
+});
