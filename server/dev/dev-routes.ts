@@ -1,0 +1,44 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+
+import { JOBS, refreshStores } from '../src/background-tasks.js';
+import type { AppEnv } from '../src/common/router.js';
+import { createSession } from '../src/modules/auth/session-service.js';
+import { runJob } from '../src/modules/jobs/job-runner.js';
+import { EmailSchema } from '../src/modules/users/user-schemas.js';
+import { parseBody } from './parse-body.js';
+import type { StandIns } from './stand-ins.js';
+import { createOnboardedUser, TEST_LOGINS } from './test-logins.js';
+
+const JOB_LOCK_TIMEOUT_S = 60;
+
+export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
+  const routes = new Hono<AppEnv>();
+
+  routes.get('/logins', (c) => c.json({ items: TEST_LOGINS }));
+
+  routes.post('/sessions', async (c) => {
+    const { email } = await parseBody(c.req, z.object({ email: EmailSchema }));
+    await createOnboardedUser(c.var.context, email);
+    return c.json(await createSession(c.var.context, email));
+  });
+
+  routes.post('/clock', async (c) => {
+    const { now } = await parseBody(c.req, z.object({ now: z.iso.datetime({ offset: true }) }));
+    standIns.clock.setNow(new Date(now));
+    await refreshStores(c.var.context);
+    return c.json({ now });
+  });
+
+  routes.post('/jobs/run', async (c) => {
+    for (const job of JOBS) {
+      await runJob(c.var.context, job, JOB_LOCK_TIMEOUT_S);
+    }
+    await refreshStores(c.var.context);
+    return c.json({ items: JOBS.map((job) => job.name) });
+  });
+
+  routes.get('/mail', (c) => c.json({ items: standIns.mailCatcher.mails }));
+
+  return routes;
+}
