@@ -23,6 +23,7 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabeledAction;
+  isActionLoading?: boolean;
   dismiss?: LabeledAction;
   isFloating?: boolean;
 }
@@ -33,6 +34,7 @@ export function Banner({
   tone = 'neutral',
   icon,
   action,
+  isActionLoading = false,
   dismiss,
   isFloating = false,
 }: BannerProps): ReactElement {
@@ -54,6 +56,8 @@ export function Banner({
         </View>
         {action !== undefined && (
           <Touchable
+            aria-busy={isActionLoading}
+            disabled={isActionLoading}
             onPress={() => {
               action.onPress();
             }}

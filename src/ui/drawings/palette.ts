@@ -1,0 +1,20 @@
+/** Colours that several drawings share. An animal's own colours stay in its file. */
+export const palette = {
+  ink: '#262233',
+  white: '#ffffff',
+  cream: '#fff3df',
+  creamShade: '#f3d9c4',
+  blush: '#ff8d96',
+  red: '#e24a47',
+  redShade: '#b92f35',
+  orange: '#ff9f43',
+  gold: '#ffcd4d',
+  goldLight: '#ffe9a3',
+  goldShade: '#e89b26',
+  teal: '#2fc4b2',
+  tealShade: '#1a9488',
+  sky: '#7cc8ff',
+  navy: '#33509c',
+  violet: '#a78bfa',
+  violetShade: '#7558d6',
+} as const;
