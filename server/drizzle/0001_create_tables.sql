@@ -17,6 +17,83 @@ CREATE TABLE `sign_in_codes` (
 	CONSTRAINT `sign_in_codes_email_hash_sequence_number_pk` PRIMARY KEY(`email_hash`,`sequence_number`)
 );
 --> statement-breakpoint
+CREATE TABLE `badges` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`code` enum('first_report','ten_reports','fifty_thanks','seven_day_streak','monthly_winner') NOT NULL,
+	`earned_at` datetime(3) NOT NULL,
+	`acknowledged_at` datetime(3),
+	CONSTRAINT `badges_id` PRIMARY KEY(`id`),
+	CONSTRAINT `badges_user_code_unique` UNIQUE(`user_id`,`code`)
+);
+--> statement-breakpoint
+CREATE TABLE `closed_months` (
+	`month` char(7) NOT NULL,
+	`closed_at` datetime(3) NOT NULL,
+	CONSTRAINT `closed_months_month` PRIMARY KEY(`month`)
+);
+--> statement-breakpoint
+CREATE TABLE `monthly_winners` (
+	`id` int AUTO_INCREMENT NOT NULL,
+	`month` char(7) NOT NULL,
+	`kind` enum('user','pack') NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`pack_name` varchar(24) COLLATE utf8mb4_unicode_520_ci,
+	`crowns` int NOT NULL,
+	CONSTRAINT `monthly_winners_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `prediction_candidates` (
+	`prediction_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`display_index` int NOT NULL,
+	`recent_score` int NOT NULL,
+	`recent_win_count` int NOT NULL,
+	`pool_fleez` int NOT NULL DEFAULT 0,
+	`stake_count` int NOT NULL DEFAULT 0,
+	`final_score` int,
+	CONSTRAINT `prediction_candidates_prediction_id_line_id_pk` PRIMARY KEY(`prediction_id`,`line_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `predictions` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`date` date NOT NULL,
+	`winning_line_id` varchar(64) COLLATE utf8mb4_bin,
+	`settled_at` datetime(3),
+	CONSTRAINT `predictions_id` PRIMARY KEY(`id`),
+	CONSTRAINT `predictions_date_network_unique` UNIQUE(`date`,`network_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `shame_entries` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`month` char(7) NOT NULL,
+	`rank` int NOT NULL,
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`score` int NOT NULL,
+	CONSTRAINT `shame_entries_network_id_month_rank_pk` PRIMARY KEY(`network_id`,`month`,`rank`)
+);
+--> statement-breakpoint
+CREATE TABLE `stakes` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`prediction_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`pack_id` varchar(64) COLLATE utf8mb4_bin,
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`amount` int NOT NULL,
+	`payout_crowns` int,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `stakes_id` PRIMARY KEY(`id`),
+	CONSTRAINT `stakes_prediction_user_unique` UNIQUE(`prediction_id`,`user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `streaks` (
+	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`last_open_date` date NOT NULL,
+	`day_count` int NOT NULL,
+	CONSTRAINT `streaks_user_id` PRIMARY KEY(`user_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `job_runs` (
 	`name` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`last_succeeded_at` datetime(3) NOT NULL,
@@ -28,6 +105,15 @@ CREATE TABLE `rate_limits` (
 	`points` int NOT NULL DEFAULT 0,
 	`expire` bigint unsigned,
 	CONSTRAINT `rate_limits_key` PRIMARY KEY(`key`)
+);
+--> statement-breakpoint
+CREATE TABLE `packs` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`name` varchar(24) COLLATE utf8mb4_unicode_520_ci NOT NULL,
+	`crowns_month` int NOT NULL DEFAULT 0,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `packs_id` PRIMARY KEY(`id`),
+	CONSTRAINT `packs_name_unique` UNIQUE(`name`)
 );
 --> statement-breakpoint
 CREATE TABLE `users` (
@@ -51,5 +137,18 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `badges` ADD CONSTRAINT `badges_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `monthly_winners` ADD CONSTRAINT `monthly_winners_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `prediction_candidates` ADD CONSTRAINT `prediction_candidates_prediction_id_predictions_id_fk` FOREIGN KEY (`prediction_id`) REFERENCES `predictions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `stakes` ADD CONSTRAINT `stakes_prediction_id_predictions_id_fk` FOREIGN KEY (`prediction_id`) REFERENCES `predictions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `stakes` ADD CONSTRAINT `stakes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `stakes` ADD CONSTRAINT `stakes_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `streaks` ADD CONSTRAINT `streaks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `users` ADD CONSTRAINT `users_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `sessions_last_used` ON `sessions` (`last_used_at`);--> statement-breakpoint
-CREATE INDEX `users_pack` ON `users` (`pack_id`);
+CREATE INDEX `monthly_winners_month` ON `monthly_winners` (`month`);--> statement-breakpoint
+CREATE INDEX `predictions_settled_at` ON `predictions` (`settled_at`);--> statement-breakpoint
+CREATE INDEX `stakes_user` ON `stakes` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `packs_crowns_month` ON `packs` (`crowns_month`);--> statement-breakpoint
+CREATE INDEX `users_pack` ON `users` (`pack_id`);--> statement-breakpoint
+CREATE INDEX `users_crowns_month` ON `users` (`crowns_month`);

@@ -3,6 +3,7 @@ import { boolean, index, int, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-co
 import type { NetworkId } from '../../modules/networks/network-registry.js';
 import type { MascotId } from '../../modules/users/mascots.js';
 import { exactTextColumn, idColumn, instantColumn, nameColumn } from '../columns.js';
+import { packs } from './packs.js';
 
 export const USER_ROLES = ['user', 'moderator'] as const;
 
@@ -19,12 +20,15 @@ export const users = mysqlTable(
     fleezBalance: int().notNull(),
     crownsMonth: int().notNull().default(0),
     crownsTotal: int().notNull().default(0),
-    packId: idColumn(),
+    packId: idColumn().references(() => packs.id, { onDelete: 'set null' }),
     termsAcceptedAt: instantColumn(),
     suspendedAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index('users_pack').on(table.packId)],
+  (table) => [
+    index('users_pack').on(table.packId),
+    index('users_crowns_month').on(table.crownsMonth),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;
