@@ -103,4 +103,4 @@ writeMarker(
 );
 writeMarker('user', 19, colors.userPosition);
 writeMarker('origin', 18, colors.deepest, `<circle r="3" fill="${colors.text}"/>`);
-writeMarker('destination', 30, colors.deepest, drawGlyph('flag-checkered', colors.text));
+writeMarker('destination', 30, colors.deepest, drawGlyph('flag-variant', colors.text));

@@ -49,7 +49,7 @@ export function Eyes({ mood }: MoodProps): ReactElement {
 export function Cheeks(): ReactElement {
   return (
     <Mirrored>
-      <Ellipse cx={37.5} cy={61.5} rx={5} ry={3.2} fill={palette.blush} opacity={0.65} />
+      <Ellipse cx={37.5} cy={61.5} rx={5} ry={3.2} fill={palette.blush} opacity={0.85} />
     </Mirrored>
   );
 }

@@ -19,6 +19,8 @@ export function Hedgehog({ mood }: MoodProps): ReactElement {
           d="M60 8l-8 9-11-6-3 12-13-1 2 12-12 4 7 10-9 9 10 6-5 11 11 3-3 10 9 3-2 9 27 4Z"
           color={SPINES}
         />
+      </Mirrored>
+      <Mirrored>
         <RoundedShape
           d="M60 19l-6 7-9-5-2 10-10-1 1 10-9 4 6 8-6 7 9 5h26Z"
           color={SPINES_LIGHT}

@@ -16,7 +16,7 @@ export function Owl({ mood }: MoodProps): ReactElement {
       <Arms mood={mood} shape="wing" color={palette.violetShade} />
       <Torso color={PLUMAGE} bellyColor={PLUMAGE_LIGHT} />
       <Stroke
-        d="M51 88q3.5 4.5 7 0m4 0q3.5 4.5 7 0m-12.5 7q3.5 4.5 7 0"
+        d="M49.5 89q3.5 5 7 0 3.5 5 7 0 3.5 5 7 0M53 96q3.5 5 7 0 3.5 5 7 0"
         color={PLUMAGE}
         width={2}
       />

@@ -29,7 +29,7 @@ export function Sparrow({ mood }: MoodProps): ReactElement {
         fill={palette.cream}
       />
       <Stroke d="M60 27v11m-8-9 1.5 6m14.5-6-1.5 6" color={PLUMAGE_SHADE} width={2.6} />
-      <Path d="M55 63h10q5 8 4 14.3-9 1.4-18 0Q50 71 55 63Z" fill={PLUMAGE_SHADE} />
+
       <Mirrored>
         <Ellipse cx={33} cy={54} rx={2} ry={2.6} fill={BREAST} />
       </Mirrored>
