@@ -116,6 +116,52 @@ CREATE TABLE `packs` (
 	CONSTRAINT `packs_name_unique` UNIQUE(`name`)
 );
 --> statement-breakpoint
+CREATE TABLE `report_lines` (
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	CONSTRAINT `report_lines_report_id_line_id_pk` PRIMARY KEY(`report_id`,`line_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `report_versions` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`version` bigint NOT NULL,
+	CONSTRAINT `report_versions_network_id` PRIMARY KEY(`network_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`type` enum('delay','incident','crowding','works','anomaly','lost_item') NOT NULL,
+	`stop_id` varchar(64) COLLATE utf8mb4_bin,
+	`stop_name` text,
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`is_at_stop` boolean NOT NULL,
+	`is_position_rounded` boolean NOT NULL DEFAULT false,
+	`note` varchar(280),
+	`thank_count` int NOT NULL DEFAULT 0,
+	`comment_count` int NOT NULL DEFAULT 0,
+	`flag_count` int NOT NULL DEFAULT 0,
+	`created_at` datetime(3) NOT NULL,
+	`received_at` datetime(3) NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	`resolved_at` datetime(3),
+	`hidden_at` datetime(3),
+	`deleted_at` datetime(3),
+	`version` bigint NOT NULL,
+	CONSTRAINT `reports_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `thanks` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `thanks_id` PRIMARY KEY(`id`),
+	CONSTRAINT `thanks_report_user_unique` UNIQUE(`report_id`,`user_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`email` varchar(254) COLLATE utf8mb4_bin NOT NULL,
@@ -144,11 +190,21 @@ ALTER TABLE `stakes` ADD CONSTRAINT `stakes_prediction_id_predictions_id_fk` FOR
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `streaks` ADD CONSTRAINT `streaks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `report_lines` ADD CONSTRAINT `report_lines_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `thanks` ADD CONSTRAINT `thanks_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `thanks` ADD CONSTRAINT `thanks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `users` ADD CONSTRAINT `users_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `sessions_last_used` ON `sessions` (`last_used_at`);--> statement-breakpoint
 CREATE INDEX `monthly_winners_month` ON `monthly_winners` (`month`);--> statement-breakpoint
 CREATE INDEX `predictions_settled_at` ON `predictions` (`settled_at`);--> statement-breakpoint
 CREATE INDEX `stakes_user` ON `stakes` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `packs_crowns_month` ON `packs` (`crowns_month`);--> statement-breakpoint
+CREATE INDEX `reports_user_received` ON `reports` (`user_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `reports_network_version` ON `reports` (`network_id`,`version`);--> statement-breakpoint
+CREATE INDEX `reports_network_expiry` ON `reports` (`network_id`,`expires_at`);--> statement-breakpoint
+CREATE INDEX `reports_network_received` ON `reports` (`network_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `reports_rounding` ON `reports` (`is_position_rounded`,`expires_at`);--> statement-breakpoint
+CREATE INDEX `reports_deleted` ON `reports` (`deleted_at`);--> statement-breakpoint
 CREATE INDEX `users_pack` ON `users` (`pack_id`);--> statement-breakpoint
 CREATE INDEX `users_crowns_month` ON `users` (`crowns_month`);

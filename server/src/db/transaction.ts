@@ -5,7 +5,7 @@ import type { Db, Transaction } from './database.js';
 
 /**
  * Runs `work` in a transaction, and again if MySQL picks it as a deadlock victim.
- * Take row locks in this order: user, then pack or prediction, then report version, then report.
+ * Take row locks in this order: user, then pack or prediction, then report, then report version.
  */
 export function runTransaction<Result>(
   db: Db,
