@@ -162,6 +162,21 @@ CREATE TABLE `thanks` (
 	CONSTRAINT `thanks_report_user_unique` UNIQUE(`report_id`,`user_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `timetable_chunks` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`chunk_index` int NOT NULL,
+	`content` mediumblob NOT NULL,
+	CONSTRAINT `timetable_chunks_network_id_chunk_index_pk` PRIMARY KEY(`network_id`,`chunk_index`)
+);
+--> statement-breakpoint
+CREATE TABLE `timetables` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`version` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`format_version` int NOT NULL,
+	`imported_at` datetime(3) NOT NULL,
+	CONSTRAINT `timetables_network_id` PRIMARY KEY(`network_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`email` varchar(254) COLLATE utf8mb4_bin NOT NULL,

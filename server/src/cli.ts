@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
+import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 
 // `npm --prefix server` changes the working directory; file arguments are relative to the caller's.
 process.chdir(process.env.INIT_CWD ?? '.');
@@ -9,5 +10,6 @@ process.chdir(process.env.INIT_CWD ?? '.');
 const program = new Command('pepin').description('Operator commands. Each reads DATABASE_URL.');
 
 program.addCommand(migrateDatabaseCommand);
+program.addCommand(importGtfsCommand);
 
 await program.parseAsync().catch(exitWithError);

@@ -3,6 +3,7 @@ import type { Logger } from './common/logger.js';
 import type { Mailer } from './common/mailer.js';
 import type { Config } from './config.js';
 import type { Database, Db } from './db/database.js';
+import { TimetableStore } from './modules/timetables/timetable-store.js';
 
 interface CoreDependencies {
   database: Database;
@@ -19,13 +20,14 @@ export interface AppDependencies extends CoreDependencies {
 /** What the server and the CLI share. The stores cache data whose only source is MySQL. */
 export interface CoreContext extends CoreDependencies {
   db: Db;
+  timetables: TimetableStore;
 }
 
 export type AppContext = CoreContext & AppDependencies;
 
 export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   const { db } = dependencies.database;
-  return { ...dependencies, db };
+  return { ...dependencies, db, timetables: new TimetableStore(db) };
 }
 
 export function createAppContext(dependencies: AppDependencies): AppContext {

@@ -2,9 +2,15 @@ import { createRouter } from './common/router.js';
 import { authRoutes } from './modules/auth/auth-routes.js';
 import { healthRoutes } from './modules/health/health-routes.js';
 import { userRoutes } from './modules/users/user-routes.js';
+import { lineRoutes } from './modules/lines/line-routes.js';
+import { networkRoutes } from './modules/networks/network-routes.js';
+import { stopRoutes } from './modules/stops/stop-routes.js';
 
 export const apiRoutes = createRouter();
 
 apiRoutes.route('/', healthRoutes);
 apiRoutes.route('/', authRoutes);
 apiRoutes.route('/', userRoutes);
+apiRoutes.route('/', networkRoutes);
+apiRoutes.route('/', lineRoutes);
+apiRoutes.route('/', stopRoutes);

@@ -1,5 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
+import type { Bounds, Point } from '../../common/geo.js';
+
 export const NETWORK_IDS = [
   'ile-de-france',
   'lyon',
@@ -33,8 +35,8 @@ export interface ModeRule {
 export interface Network {
   id: NetworkId;
   name: string;
-  center: { lat: number; lng: number };
-  bounds: { south: number; west: number; north: number; east: number };
+  center: Point;
+  bounds: Bounds;
   modes: Mode[];
   modeRules: ModeRule[];
 }

@@ -1,4 +1,4 @@
-import { appendToGroup, getItem } from './collections.js';
+import { appendToGroup } from './collections.js';
 import { buildSpatialIndex } from './spatial-search.js';
 import type { PlatformCalls, Timetable, TimetableData } from './timetable.js';
 
@@ -15,7 +15,7 @@ export function indexTimetable(data: TimetableData, version: string, importedAt:
     lineIndexesByGtfsId: indexByGtfsId(data.lines, (line) => line.gtfsRouteIds),
     platformIndexesByGtfsId: indexByGtfsId(data.platforms, (platform) => [
       platform.gtfsId,
-      ...getItem(data.stations, platform.stationIndex).gtfsIds,
+      ...data.stations[platform.stationIndex].gtfsIds,
     ]),
     stationSpatialIndex: buildSpatialIndex(data.stations),
     platformSpatialIndex: buildSpatialIndex(data.platforms),
@@ -45,13 +45,13 @@ function indexPlatformCalls({ platforms, patterns }: TimetableData): PlatformCal
   const callsByPlatform = platforms.map((): { patternIndex: number; position: number }[] => []);
   patterns.forEach((pattern, patternIndex) => {
     pattern.platformIndexes.forEach((platformIndex, position) => {
-      getItem(callsByPlatform, platformIndex).push({ patternIndex, position });
+      callsByPlatform[platformIndex].push({ patternIndex, position });
     });
   });
 
   const offsets = new Int32Array(platforms.length + 1);
   callsByPlatform.forEach((calls, platformIndex) => {
-    offsets[platformIndex + 1] = getItem(offsets, platformIndex) + calls.length;
+    offsets[platformIndex + 1] = offsets[platformIndex] + calls.length;
   });
   const calls = callsByPlatform.flat();
   return {

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import type { Service, TimetableData } from './timetable.js';
 
 export const TIMETABLE_TIME_ZONE = 'Europe/Paris';

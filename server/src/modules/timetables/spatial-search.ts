@@ -1,21 +1,17 @@
-import { around, distance } from 'geokdbush';
+import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getItem } from './collections.js';
+
+import { computeDistanceM, type Point } from '../../common/geo.js';
 import type { Timetable } from './timetable.js';
 
 const METERS_PER_KM = 1000;
-
-interface Position {
-  lat: number;
-  lng: number;
-}
 
 export interface SpatialMatch {
   index: number;
   distanceM: number;
 }
 
-export function buildSpatialIndex(positions: Position[]): KDBush {
+export function buildSpatialIndex(positions: Point[]): KDBush {
   const spatialIndex = new KDBush(positions.length);
   for (const { lat, lng } of positions) spatialIndex.add(lng, lat);
   return spatialIndex.finish();
@@ -24,20 +20,17 @@ export function buildSpatialIndex(positions: Position[]): KDBush {
 /** Returns the indexes of `positions` within `radiusM` of `center`, nearest first. */
 export function findWithinRadius(
   spatialIndex: KDBush,
-  positions: Position[],
-  center: Position,
+  positions: Point[],
+  center: Point,
   radiusM: number,
 ): SpatialMatch[] {
   const indexes = around(spatialIndex, center.lng, center.lat, Infinity, radiusM / METERS_PER_KM);
-  return indexes.map((index) => {
-    const { lat, lng } = getItem(positions, index);
-    return { index, distanceM: distance(center.lng, center.lat, lng, lat) * METERS_PER_KM };
-  });
+  return indexes.map((index) => ({ index, distanceM: computeDistanceM(center, positions[index]) }));
 }
 
 export function findNearbyPlatforms(
   timetable: Timetable,
-  center: Position,
+  center: Point,
   radiusM: number,
 ): SpatialMatch[] {
   return findWithinRadius(timetable.platformSpatialIndex, timetable.platforms, center, radiusM);
@@ -46,12 +39,12 @@ export function findNearbyPlatforms(
 /** Returns the stations with a platform within `radiusM`, nearest first, measured to that platform. */
 export function findNearbyStations(
   timetable: Timetable,
-  center: Position,
+  center: Point,
   radiusM: number,
 ): SpatialMatch[] {
   const matches = new Map<number, SpatialMatch>();
   for (const platformMatch of findNearbyPlatforms(timetable, center, radiusM)) {
-    const index = getItem(timetable.platforms, platformMatch.index).stationIndex;
+    const index = timetable.platforms[platformMatch.index].stationIndex;
     if (!matches.has(index)) matches.set(index, { index, distanceM: platformMatch.distanceM });
   }
   return [...matches.values()];

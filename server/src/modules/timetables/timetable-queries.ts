@@ -1,4 +1,3 @@
-import { getItem } from './collections.js';
 import type { Line, Station, Timetable, TimetableData } from './timetable.js';
 
 /** Resolves a current, former or retired Stop id. A retired station has no platforms or lines. */
@@ -20,11 +19,11 @@ function hasId(entity: Station | Line, id: string): boolean {
 }
 
 export function getPlatformStation(timetable: TimetableData, platformIndex: number): Station {
-  return getItem(timetable.stations, getItem(timetable.platforms, platformIndex).stationIndex);
+  return timetable.stations[timetable.platforms[platformIndex].stationIndex];
 }
 
 export function getStationLines(timetable: TimetableData, station: Station): Line[] {
-  return station.lineIndexes.map((lineIndex) => getItem(timetable.lines, lineIndex));
+  return station.lineIndexes.map((lineIndex) => timetable.lines[lineIndex]);
 }
 
 /** Returns the scheduled arrival at a call, in seconds from the start of the service day. */
@@ -33,10 +32,8 @@ export function getArrivalSec(
   tripIndex: number,
   position: number,
 ): number {
-  const profileIndex = getItem(trips.profileOffsets, tripIndex) + position;
-  return (
-    getItem(trips.startTimesSec, tripIndex) + getItem(profiles.arrivalOffsetsSec, profileIndex)
-  );
+  const profileIndex = trips.profileOffsets[tripIndex] + position;
+  return trips.startTimesSec[tripIndex] + profiles.arrivalOffsetsSec[profileIndex];
 }
 
 /** Returns the scheduled departure from a call, in seconds from the start of the service day. */
@@ -45,10 +42,8 @@ export function getDepartureSec(
   tripIndex: number,
   position: number,
 ): number {
-  const profileIndex = getItem(trips.profileOffsets, tripIndex) + position;
-  return (
-    getItem(trips.startTimesSec, tripIndex) + getItem(profiles.departureOffsetsSec, profileIndex)
-  );
+  const profileIndex = trips.profileOffsets[tripIndex] + position;
+  return trips.startTimesSec[tripIndex] + profiles.departureOffsetsSec[profileIndex];
 }
 
 export function getStopSequence(
@@ -56,5 +51,22 @@ export function getStopSequence(
   tripIndex: number,
   position: number,
 ): number {
-  return getItem(profiles.stopSequences, getItem(trips.profileOffsets, tripIndex) + position);
+  return profiles.stopSequences[trips.profileOffsets[tripIndex] + position];
+}
+
+/** Returns the station of each call of a pattern. */
+export function listPatternStationIndexes(
+  timetable: TimetableData,
+  patternIndex: number,
+): number[] {
+  return Array.from(
+    timetable.patterns[patternIndex].platformIndexes,
+    (platformIndex) => timetable.platforms[platformIndex].stationIndex,
+  );
+}
+
+export function listLineStationIndexes(timetable: TimetableData, line: Line): Set<number> {
+  return new Set(
+    line.patternIndexes.flatMap((index) => listPatternStationIndexes(timetable, index)),
+  );
 }

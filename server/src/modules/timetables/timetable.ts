@@ -1,4 +1,5 @@
 import type KDBush from 'kdbush';
+
 import type { Mode, NetworkId } from '../networks/network-registry.js';
 
 /** A group of platforms under one name; the API calls it a Stop. */

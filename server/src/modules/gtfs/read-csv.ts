@@ -1,0 +1,117 @@
+import { Readable } from 'node:stream';
+import Papa from 'papaparse';
+
+import type { GtfsArchive } from './gtfs-archive.js';
+import { GtfsError } from './gtfs-error.js';
+
+const MAX_ROW_BYTES = 1_000_000;
+
+export interface ImportProgress {
+  zipName: string;
+  fileName: string;
+  readBytes: number;
+  totalBytes: number;
+}
+
+export interface CsvSource {
+  archive: GtfsArchive;
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+/** Returns the trimmed value of a column in the current row, or '' if the row lacks it. */
+export type GetField = (column: string) => string;
+
+/** Streams the rows of one file to `onRow`. An absent or empty file has no rows. */
+export async function readCsv(
+  { archive, onProgress }: CsvSource,
+  fileName: string,
+  requiredColumns: string[],
+  onRow: (getField: GetField) => void,
+): Promise<void> {
+  const totalBytes = archive.getFileSize(fileName);
+  if (!totalBytes) return;
+  try {
+    await parseRows(
+      await archive.openFile(fileName),
+      (readBytes) => onProgress?.({ zipName: archive.name, fileName, readBytes, totalBytes }),
+      createRowHandler(requiredColumns, onRow),
+    );
+  } catch (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    throw new GtfsError(`Cannot read ${fileName} in ${archive.name}: ${reason}`, { cause: error });
+  }
+}
+
+function createRowHandler(
+  requiredColumns: string[],
+  onRow: (getField: GetField) => void,
+): (row: string[]) => void {
+  let columnIndexes: Map<string, number> | undefined;
+  let currentRow: string[] = [];
+  const getField: GetField = (column) => {
+    const index = columnIndexes?.get(column);
+    return index === undefined ? '' : (currentRow[index]?.trim() ?? '');
+  };
+
+  return (row) => {
+    if (row.every(isBlank)) return;
+    currentRow = row;
+    if (columnIndexes) onRow(getField);
+    else columnIndexes = indexColumns(row, requiredColumns);
+  };
+}
+
+function isBlank(field: string): boolean {
+  return field.trim() === '';
+}
+
+function indexColumns(header: string[], requiredColumns: string[]): Map<string, number> {
+  const columnIndexes = new Map(header.map((name, index) => [name.trim().toLowerCase(), index]));
+  const missingColumns = requiredColumns.filter((column) => !columnIndexes.has(column));
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `the first row must be a comma-separated header with ${missingColumns.join(', ')}`,
+    );
+  }
+  return columnIndexes;
+}
+
+async function parseRows(
+  bytes: AsyncIterable<Buffer>,
+  onBytesRead: (readBytes: number) => void,
+  onRow: (row: string[]) => void,
+): Promise<void> {
+  let readBytes = 0;
+  let readBytesAtLastRow = 0;
+
+  async function* decodeText(): AsyncGenerator<string> {
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    for await (const chunk of bytes) {
+      readBytes += chunk.length;
+      onBytesRead(readBytes);
+      yield decoder.decode(chunk, { stream: true });
+    }
+  }
+
+  function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
+    if (data.length > 0) readBytesAtLastRow = readBytes;
+    // The parser rescans an unfinished row with every chunk, which is quadratic without this limit.
+    if (readBytes - readBytesAtLastRow > MAX_ROW_BYTES) {
+      throw new Error(`a row exceeds ${MAX_ROW_BYTES} bytes; a closing quote may be missing`);
+    }
+    if (errors.some((error) => error.code === 'MissingQuotes')) {
+      throw new Error('a quoted field has no closing quote');
+    }
+    for (const row of data) onRow(row);
+  }
+
+  const text = Readable.from(decodeText(), { highWaterMark: 1 });
+  try {
+    await new Promise((complete, error) => {
+      // Splitting on LF and trimming each field also reads CRLF and mixed line endings.
+      Papa.parse(text, { delimiter: ',', newline: '\n', chunk: handleChunk, complete, error });
+    });
+  } finally {
+    text.destroy();
+  }
+}
