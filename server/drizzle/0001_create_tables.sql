@@ -1,3 +1,22 @@
+CREATE TABLE `address_imports` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`version` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`is_demo` boolean NOT NULL,
+	CONSTRAINT `address_imports_network_id` PRIMARY KEY(`network_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `streets` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`street_index` int NOT NULL,
+	`name` varchar(255) NOT NULL,
+	`postcode` varchar(255) NOT NULL,
+	`city` varchar(255) NOT NULL,
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`packed_house_numbers` mediumtext NOT NULL,
+	CONSTRAINT `streets_network_id_street_index_pk` PRIMARY KEY(`network_id`,`street_index`)
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,

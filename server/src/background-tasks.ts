@@ -4,10 +4,11 @@ import { pollUntilAborted, type RecurringTask } from './common/polling.js';
 import type { AppContext } from './context.js';
 import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
 import { runJobIfDue } from './modules/jobs/job-runner.js';
+import { refreshLocationIndexesTask } from './modules/locations/location-service.js';
 import { refreshTimetablesTask } from './modules/timetables/timetable-store.js';
 
 /** Run on every instance: each brings one in-memory store up to date with MySQL. */
-const STORE_REFRESH_TASKS: RecurringTask[] = [refreshTimetablesTask];
+const STORE_REFRESH_TASKS: RecurringTask[] = [refreshTimetablesTask, refreshLocationIndexesTask];
 
 /** Run on one instance at a time. Each is idempotent and catches up after downtime. */
 export const JOBS: RecurringTask[] = [deleteExpiredCredentialsJob];

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
+import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
 
 // `npm --prefix server` changes the working directory; file arguments are relative to the caller's.
 process.chdir(process.env.INIT_CWD ?? '.');
@@ -11,5 +12,6 @@ const program = new Command('pepin').description('Operator commands. Each reads 
 
 program.addCommand(migrateDatabaseCommand);
 program.addCommand(importGtfsCommand);
+program.addCommand(importAddressesCommand);
 
 await program.parseAsync().catch(exitWithError);

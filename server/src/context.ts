@@ -3,6 +3,7 @@ import type { Logger } from './common/logger.js';
 import type { Mailer } from './common/mailer.js';
 import type { Config } from './config.js';
 import type { Database, Db } from './db/database.js';
+import { AddressStore } from './modules/locations/address-store.js';
 import { TimetableStore } from './modules/timetables/timetable-store.js';
 
 interface CoreDependencies {
@@ -21,13 +22,19 @@ export interface AppDependencies extends CoreDependencies {
 export interface CoreContext extends CoreDependencies {
   db: Db;
   timetables: TimetableStore;
+  addresses: AddressStore;
 }
 
 export type AppContext = CoreContext & AppDependencies;
 
 export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   const { db } = dependencies.database;
-  return { ...dependencies, db, timetables: new TimetableStore(db) };
+  return {
+    ...dependencies,
+    db,
+    addresses: new AddressStore(db),
+    timetables: new TimetableStore(db),
+  };
 }
 
 export function createAppContext(dependencies: AppDependencies): AppContext {

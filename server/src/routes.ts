@@ -3,6 +3,7 @@ import { authRoutes } from './modules/auth/auth-routes.js';
 import { healthRoutes } from './modules/health/health-routes.js';
 import { userRoutes } from './modules/users/user-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
+import { locationRoutes } from './modules/locations/location-routes.js';
 import { networkRoutes } from './modules/networks/network-routes.js';
 import { stopRoutes } from './modules/stops/stop-routes.js';
 
@@ -14,3 +15,4 @@ apiRoutes.route('/', userRoutes);
 apiRoutes.route('/', networkRoutes);
 apiRoutes.route('/', lineRoutes);
 apiRoutes.route('/', stopRoutes);
+apiRoutes.route('/', locationRoutes);

@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
-import { distance } from 'geokdbush';
 import Papa from 'papaparse';
+
+import { computeDistanceM } from '../../src/common/geo.js';
 import type { Mode } from '../../src/modules/networks/network-registry.js';
 import {
   getSampleStation,
@@ -118,12 +119,11 @@ function listTrips(network: SampleNetwork): SampleTrip[] {
 }
 
 function listStopTimes({ id, line, stations }: SampleTrip): GtfsRow[] {
-  const speedKmPerMin = SERVICE_BY_MODE[line.mode].speedKmPerHour / 60;
+  const speedMPerMin = (SERVICE_BY_MODE[line.mode].speedKmPerHour * 1000) / 60;
   let elapsedMin = 0;
   return stations.map((station, position) => {
     const previous = stations[position - 1] ?? station;
-    const distanceKm = distance(previous.lng, previous.lat, station.lng, station.lat);
-    elapsedMin += Math.ceil(distanceKm / speedKmPerMin);
+    elapsedMin += Math.ceil(computeDistanceM(previous, station) / speedMPerMin);
     return {
       trip_id: id,
       stop_id: station.name,

@@ -5,6 +5,12 @@ import type { GtfsArchive } from './gtfs-archive.js';
 import { GtfsError } from './gtfs-error.js';
 
 const MAX_ROW_BYTES = 1_000_000;
+const DELIMITERS = { comma: ',', semicolon: ';' };
+
+interface CsvFormat {
+  separator: keyof typeof DELIMITERS;
+  requiredColumns: string[];
+}
 
 export interface ImportProgress {
   zipName: string;
@@ -31,10 +37,11 @@ export async function readCsv(
   const totalBytes = archive.getFileSize(fileName);
   if (!totalBytes) return;
   try {
-    await parseRows(
+    await readCsvStream(
       await archive.openFile(fileName),
+      { separator: 'comma', requiredColumns },
       (readBytes) => onProgress?.({ zipName: archive.name, fileName, readBytes, totalBytes }),
-      createRowHandler(requiredColumns, onRow),
+      onRow,
     );
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
@@ -43,7 +50,7 @@ export async function readCsv(
 }
 
 function createRowHandler(
-  requiredColumns: string[],
+  format: CsvFormat,
   onRow: (getField: GetField) => void,
 ): (row: string[]) => void {
   let columnIndexes: Map<string, number> | undefined;
@@ -57,7 +64,7 @@ function createRowHandler(
     if (row.every(isBlank)) return;
     currentRow = row;
     if (columnIndexes) onRow(getField);
-    else columnIndexes = indexColumns(row, requiredColumns);
+    else columnIndexes = indexColumns(row, format);
   };
 }
 
@@ -65,22 +72,29 @@ function isBlank(field: string): boolean {
   return field.trim() === '';
 }
 
-function indexColumns(header: string[], requiredColumns: string[]): Map<string, number> {
+function indexColumns(
+  header: string[],
+  { separator, requiredColumns }: CsvFormat,
+): Map<string, number> {
   const columnIndexes = new Map(header.map((name, index) => [name.trim().toLowerCase(), index]));
   const missingColumns = requiredColumns.filter((column) => !columnIndexes.has(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `the first row must be a comma-separated header with ${missingColumns.join(', ')}`,
+      `the first row must be a ${separator}-separated header with ${missingColumns.join(', ')}`,
     );
   }
   return columnIndexes;
 }
 
-async function parseRows(
+/** Streams the rows of UTF-8 CSV bytes to `onRow`. The first row that is not blank is the header. */
+export async function readCsvStream(
   bytes: AsyncIterable<Buffer>,
+  format: CsvFormat,
   onBytesRead: (readBytes: number) => void,
-  onRow: (row: string[]) => void,
+  onRow: (getField: GetField) => void,
 ): Promise<void> {
+  const delimiter = DELIMITERS[format.separator];
+  const handleRow = createRowHandler(format, onRow);
   let readBytes = 0;
   let readBytesAtLastRow = 0;
 
@@ -102,14 +116,14 @@ async function parseRows(
     if (errors.some((error) => error.code === 'MissingQuotes')) {
       throw new Error('a quoted field has no closing quote');
     }
-    for (const row of data) onRow(row);
+    for (const row of data) handleRow(row);
   }
 
   const text = Readable.from(decodeText(), { highWaterMark: 1 });
   try {
     await new Promise((complete, error) => {
       // Splitting on LF and trimming each field also reads CRLF and mixed line endings.
-      Papa.parse(text, { delimiter: ',', newline: '\n', chunk: handleChunk, complete, error });
+      Papa.parse(text, { delimiter, newline: '\n', chunk: handleChunk, complete, error });
     });
   } finally {
     text.destroy();

@@ -1,0 +1,17 @@
+import { Argument, Command } from 'commander';
+
+import { runCommand } from '../../common/run-command.js';
+import { NETWORK_IDS, type NetworkId } from '../networks/network-registry.js';
+import { describeSkippedRows, importAddresses } from './import-addresses.js';
+
+export const importAddressesCommand = new Command('import-addresses')
+  .description("replace a network's addresses")
+  .addArgument(new Argument('<network>').choices(NETWORK_IDS))
+  .argument('<csv...>', 'Base Adresse Nationale CSV files, plain or gzipped')
+  .action((networkId: NetworkId, sources: string[]) =>
+    runCommand(async ({ db }) => {
+      const summary = await importAddresses(db, { networkId, sources, isDemo: false });
+      console.log(`Imported ${summary.addressCount} addresses in ${summary.streetCount} streets.`);
+      console.log(describeSkippedRows(summary));
+    }),
+  );

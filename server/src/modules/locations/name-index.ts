@@ -1,0 +1,52 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import SearchableMap from 'minisearch/SearchableMap';
+import { expandAbbreviation, isStopWord, splitTerms } from './search-terms.js';
+
+const ENTRIES_PER_BATCH = 250;
+
+export interface NameDocument {
+  name: string;
+  /** Words that a query may add to the name, such as a postcode. They never match on their own. */
+  context: string;
+  /** Added to the score of a match. The text contributes at most about 1.5. */
+  importance: number;
+}
+
+export interface NameEntry<Item> {
+  item: Item;
+  nameTerms: string[];
+  /** `nameTerms` without stop words. */
+  keyTerms: string[];
+  contextTerms: string[];
+  importance: number;
+}
+
+/** A radix tree from each term to the entries that contain it. */
+export type NameIndex<Item> = SearchableMap<NameEntry<Item>[]>;
+
+/** Builds the index in batches, so that other requests are served in between. */
+export async function buildNameIndex<Item>(
+  items: Item[],
+  describeItem: (item: Item) => NameDocument,
+): Promise<NameIndex<Item>> {
+  const index: NameIndex<Item> = new SearchableMap();
+  for (const [itemIndex, item] of items.entries()) {
+    if (itemIndex % ENTRIES_PER_BATCH === 0) await yieldToEventLoop();
+    const entry = createEntry(item, describeItem(item));
+    for (const term of new Set([...entry.nameTerms, ...entry.contextTerms])) {
+      index.fetch(term, () => []).push(entry);
+    }
+  }
+  return index;
+}
+
+function createEntry<Item>(item: Item, document: NameDocument): NameEntry<Item> {
+  const nameTerms = splitTerms(document.name).map(expandAbbreviation);
+  return {
+    item,
+    nameTerms,
+    keyTerms: nameTerms.filter((term) => !isStopWord(term)),
+    contextTerms: splitTerms(document.context).map(expandAbbreviation),
+    importance: document.importance,
+  };
+}
