@@ -58,40 +58,44 @@ export function LineBadge({ line, size = 'medium', label }: LineBadgeProps): Rea
   );
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label ?? shortName}
-      style={[
-        styles.badge,
-        { maxWidth: height * 3.4 },
-        getShapeStyle(mode, height),
-        !isTram && getFillStyle(color),
-      ]}
-    >
-      {tramBar}
-      <Text
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        align="center"
+    // The outer row keeps the shape when the parent stretches its children.
+    <View style={styles.container}>
+      <View
+        accessible
+        role="img"
+        aria-label={label ?? shortName}
         style={[
-          styles.name,
-          {
-            fontSize,
-            lineHeight: Math.round(fontSize * 1.25),
-            paddingHorizontal: isLongName ? height * 0.18 : 0,
-            color: isTram ? colors.text : getReadableTextColor(color),
-          },
+          styles.badge,
+          { maxWidth: height * 3.4 },
+          getShapeStyle(mode, height),
+          !isTram && getFillStyle(color),
         ]}
       >
-        {shortName}
-      </Text>
-      {tramBar}
+        {tramBar}
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          align="center"
+          style={[
+            styles.name,
+            {
+              fontSize,
+              lineHeight: Math.round(fontSize * 1.25),
+              paddingHorizontal: isLongName ? height * 0.18 : 0,
+              color: isTram ? colors.text : getReadableTextColor(color),
+            },
+          ]}
+        >
+          {shortName}
+        </Text>
+        {tramBar}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
   badge: { justifyContent: 'center' },
   name: { fontFamily: fontFamilies.semibold, letterSpacing: -0.2, includeFontPadding: false },
   tramBar: { borderRadius: 2 },

@@ -47,7 +47,8 @@ function RowContent({
   isDestructive = false,
   titleLineCount = 2,
 }: ListRowProps): ReactElement {
-  const isNavigation = onPress !== undefined && isSelected === undefined && action === undefined;
+  const isNavigation =
+    onPress !== undefined && isSelected === undefined && action === undefined && !isDestructive;
   return (
     <>
       {leading}

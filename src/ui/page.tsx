@@ -78,7 +78,12 @@ function PageLayout({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {header}
-        {Boolean(banner) && <View style={styles.banner}>{banner}</View>}
+        {Boolean(banner) && (
+          <View style={styles.banner}>
+            <View />
+            {banner}
+          </View>
+        )}
         <PageContent
           {...contentProps}
           bottomInset={hasBottomInset && !hasFooter ? insets.bottom : 0}
@@ -129,8 +134,8 @@ const styles = StyleSheet.create({
   headerWithBack: { paddingLeft: spacing.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.borderSoft },
   tabHeader: { paddingTop: spacing.lg, paddingRight: spacing.md },
-  // No vertical padding: a banner that renders nothing must take no space.
-  banner: { paddingHorizontal: spacing.lg },
+  // A gap after an empty view, not padding: a banner that renders nothing must take no space.
+  banner: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.xl },

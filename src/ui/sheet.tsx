@@ -6,7 +6,15 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
-import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -151,7 +159,8 @@ export function Sheet({
           footerComponent={SheetFooter}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {/* With the default passive effect, the library reads the ref after React has cleared it. */}
+          <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
             <View
               style={[
                 isPadded && styles.padded,
@@ -180,7 +189,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  header: { paddingVertical: spacing.sm },
   grabber: {
     alignSelf: 'center',
     width: 40,

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.raised,
   },
-  locked: { opacity: 0.6 },
+  locked: { opacity: 0.8 },
   lock: {
     position: 'absolute',
     right: 0,
