@@ -38,7 +38,7 @@ function MegaphoneEmblem({ emblem, detail }: BadgeColors): ReactElement {
     <G transform="rotate(-14 60 60)">
       <Stroke d="M45 68l4 14" color={detail} width={8} />
       <RoundedShape d="M46 52q15-2 26-12v40Q61 70 46 68Z" color={emblem} width={4} />
-      <Rect x={31} y={49} width={17} height={22} rx={7} fill={detail} />
+      <Rect transform="translate(31 49)" width={17} height={22} rx={7} fill={detail} />
       <Stroke d="M83 60h7m-8-11 6-4m-6 26 6 4" color={detail} width={3.5} />
     </G>
   );
@@ -81,7 +81,7 @@ function TrophyEmblem({ emblem, detail, field }: BadgeColors): ReactElement {
       </Mirrored>
       <Stroke d="M60 68v12" color={detail} width={7} />
       <RoundedShape d="M44 37h32v14c0 25-32 25-32 0Z" color={emblem} />
-      <Rect x={46} y={79} width={28} height={8} rx={3.5} fill={emblem} />
+      <Rect transform="translate(46 79)" width={28} height={8} rx={3.5} fill={emblem} />
       <Sparkle x={60} y={51} radius={9} color={field} />
     </>
   );
@@ -148,7 +148,7 @@ export function AchievementBadge({
         <>
           <Circle cx={96} cy={96} r={17} fill={colors.rim} />
           <Stroke d="M91.5 94v-3a4.5 4.5 0 0 1 9 0v3" color="#c6c8cc" width={2.6} />
-          <Rect x={88} y={93} width={16} height={12} rx={3} fill="#c6c8cc" />
+          <Rect transform="translate(88 93)" width={16} height={12} rx={3} fill="#c6c8cc" />
         </>
       )}
     </Canvas>

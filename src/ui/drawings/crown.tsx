@@ -16,7 +16,7 @@ export function Crown({ size = 24 }: { size?: number }): ReactElement {
         <Circle cx={12} cy={38} r={9} fill={palette.goldLight} />
       </Mirrored>
       <Circle cx={60} cy={21} r={10} fill={palette.goldLight} />
-      <Rect x={18} y={88} width={84} height={17} rx={7} fill={palette.goldShade} />
+      <Rect transform="translate(18 88)" width={84} height={17} rx={7} fill={palette.goldShade} />
       <RoundedShape d="M60 59l8 10-8 10-8-10Z" color={palette.red} width={4} />
     </Canvas>
   );

@@ -35,14 +35,13 @@ export function Squirrel({ mood }: MoodProps): ReactElement {
       />
       <Stroke d="M28 50c0-38 64-38 64 0" color={palette.tealShade} width={4} />
       <Mirrored>
-        <Rect x={22} y={44} width={10} height={20} rx={5} fill={palette.teal} />
+        <Rect transform="translate(22 44)" width={10} height={20} rx={5} fill={palette.teal} />
       </Mirrored>
       <Cheeks />
       <Eyes mood={mood} />
       {mood === 'happy' && (
         <Rect
-          x={57}
-          y={65}
+          transform="translate(57 65)"
           width={6}
           height={6}
           rx={1.6}
