@@ -13,6 +13,11 @@ export function createDevApp(context: AppContext, standIns: StandIns): Hono<AppE
   const app = createApp(context);
   return new Hono<AppEnv>()
     .use(cors({ exposeHeaders: ['X-Server-Time', 'Retry-After', 'ETag'], maxAge: 3600 }))
+    .use('/reports/stream', async (c, next) => {
+      // The stream is written to the Node response, which Hono's headers do not reach.
+      c.env.outgoing.setHeader('Access-Control-Allow-Origin', '*');
+      await next();
+    })
     .use('/dev/*', async (c, next) => {
       c.set('context', context);
       await next();

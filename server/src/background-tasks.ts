@@ -5,13 +5,19 @@ import type { AppContext } from './context.js';
 import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
 import { runJobIfDue } from './modules/jobs/job-runner.js';
 import { refreshLocationIndexesTask } from './modules/locations/location-service.js';
+import { applyReportRetentionJob } from './modules/reports/report-retention.js';
+import { broadcastReportsTask } from './modules/reports/report-stream-hub.js';
 import { refreshTimetablesTask } from './modules/timetables/timetable-store.js';
 
 /** Run on every instance: each brings one in-memory store up to date with MySQL. */
-const STORE_REFRESH_TASKS: RecurringTask[] = [refreshTimetablesTask, refreshLocationIndexesTask];
+const STORE_REFRESH_TASKS: RecurringTask[] = [
+  refreshTimetablesTask,
+  refreshLocationIndexesTask,
+  broadcastReportsTask,
+];
 
 /** Run on one instance at a time. Each is idempotent and catches up after downtime. */
-export const JOBS: RecurringTask[] = [deleteExpiredCredentialsJob];
+export const JOBS: RecurringTask[] = [deleteExpiredCredentialsJob, applyReportRetentionJob];
 
 export async function refreshStores(context: AppContext): Promise<void> {
   for (const task of STORE_REFRESH_TASKS) {

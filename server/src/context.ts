@@ -4,6 +4,8 @@ import type { Mailer } from './common/mailer.js';
 import type { Config } from './config.js';
 import type { Database, Db } from './db/database.js';
 import { AddressStore } from './modules/locations/address-store.js';
+import { LiveReportStore } from './modules/reports/live-report-store.js';
+import { ReportStreamHub } from './modules/reports/report-stream-hub.js';
 import { TimetableStore } from './modules/timetables/timetable-store.js';
 
 interface CoreDependencies {
@@ -23,9 +25,12 @@ export interface CoreContext extends CoreDependencies {
   db: Db;
   timetables: TimetableStore;
   addresses: AddressStore;
+  liveReports: LiveReportStore;
 }
 
-export type AppContext = CoreContext & AppDependencies;
+export interface AppContext extends CoreContext, AppDependencies {
+  reportStreams: ReportStreamHub;
+}
 
 export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   const { db } = dependencies.database;
@@ -34,9 +39,13 @@ export function createCoreContext(dependencies: CoreDependencies): CoreContext {
     db,
     addresses: new AddressStore(db),
     timetables: new TimetableStore(db),
+    liveReports: new LiveReportStore(db, dependencies.clock),
   };
 }
 
 export function createAppContext(dependencies: AppDependencies): AppContext {
-  return { ...dependencies, ...createCoreContext(dependencies) };
+  const core = createCoreContext(dependencies);
+  const { MAX_STREAM_COUNT } = dependencies.config;
+  const reportStreams = new ReportStreamHub(core.liveReports, core.clock, MAX_STREAM_COUNT);
+  return { ...dependencies, ...core, reportStreams };
 }

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { Server } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import type { Hono } from 'hono';
 
 import { OperatorError } from './common/operator-error.js';
@@ -28,7 +29,12 @@ export function getListeningPort(server: Server): number {
 }
 
 export async function startHttpServer(app: Hono<AppEnv>, port: number): Promise<HttpServer> {
-  const handleRequest = getRequestListener(app.fetch);
+  const handleRequest = getRequestListener(async (request, bindings) => {
+    const response = await app.fetch(request, bindings);
+    // A route that writes to the Node response returns this marker, but middleware replaces it
+    // with a copy that the adapter does not recognise.
+    return bindings.outgoing.headersSent ? RESPONSE_ALREADY_SENT : response;
+  });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
     response.once('close', () => server.listening || server.closeIdleConnections());
     void handleRequest(request, response);

@@ -19,7 +19,9 @@ export async function startInstance(context: AppContext, app: Hono<AppEnv>): Pro
   return {
     port: server.port,
     async stop() {
-      await Promise.all([server.close(), stopBackgroundTasks()]);
+      const stopping = Promise.all([server.close(), stopBackgroundTasks()]);
+      context.reportStreams.closeStreams();
+      await stopping;
       await context.database.pool.end();
     },
   };

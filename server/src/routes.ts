@@ -5,6 +5,8 @@ import { userRoutes } from './modules/users/user-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
 import { locationRoutes } from './modules/locations/location-routes.js';
 import { networkRoutes } from './modules/networks/network-routes.js';
+import { liveReportRoutes } from './modules/reports/live-report-routes.js';
+import { reportRoutes } from './modules/reports/report-routes.js';
 import { stopRoutes } from './modules/stops/stop-routes.js';
 
 export const apiRoutes = createRouter();
@@ -16,3 +18,6 @@ apiRoutes.route('/', networkRoutes);
 apiRoutes.route('/', lineRoutes);
 apiRoutes.route('/', stopRoutes);
 apiRoutes.route('/', locationRoutes);
+// Before reportRoutes, whose /reports/{id} also matches /reports/stream.
+apiRoutes.route('/', liveReportRoutes);
+apiRoutes.route('/', reportRoutes);

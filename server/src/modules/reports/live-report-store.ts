@@ -1,0 +1,66 @@
+import { and, eq, gt } from 'drizzle-orm';
+
+import type { Clock } from '../../common/clock.js';
+import type { Db } from '../../db/database.js';
+import { reports, reportVersions } from '../../db/schema/reports.js';
+import type { NetworkId } from '../networks/network-registry.js';
+import { type ActiveReport, NetworkReports } from './network-reports.js';
+import { selectReports } from './report-queries.js';
+
+/** This instance's copy of the unexpired reports, kept current by reading the changed rows. */
+export class LiveReportStore {
+  private readonly networks = new Map<NetworkId, NetworkReports>();
+  private lastRefresh: Promise<unknown> = Promise.resolve();
+  private queuedRefresh?: Promise<void>;
+
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+  ) {}
+
+  /**
+   * Resolves once the store holds every change committed before the call. Callers that arrive
+   * during a refresh share the next one, so any number of requests costs one query at a time.
+   */
+  refresh(): Promise<void> {
+    if (!this.queuedRefresh) {
+      this.queuedRefresh = this.lastRefresh.then(() => {
+        this.queuedRefresh = undefined;
+        return this.readChanges();
+      });
+      this.lastRefresh = Promise.allSettled([this.queuedRefresh]);
+    }
+    return this.queuedRefresh;
+  }
+
+  /** Returns the reports as of the last refresh, without those that have expired since. */
+  getNetworkReports(networkId: NetworkId): NetworkReports {
+    const networkReports = this.networks.get(networkId) ?? new NetworkReports();
+    networkReports.removeExpired(this.clock.getNow());
+    return networkReports;
+  }
+
+  async listActive(networkId: NetworkId): Promise<ActiveReport[]> {
+    await this.refresh();
+    return this.getNetworkReports(networkId).listActive();
+  }
+
+  private async readChanges(): Promise<void> {
+    for (const { networkId, version } of await this.db.select().from(reportVersions)) {
+      const known = this.networks.get(networkId);
+      if (known?.version === version) {
+        known.removeExpired(this.clock.getNow());
+        continue;
+      }
+      // The version goes back only when the database is restored from a backup.
+      const isIncremental = known !== undefined && known.version < version;
+      const rowFilter = isIncremental
+        ? gt(reports.version, known.version)
+        : gt(reports.expiresAt, this.clock.getNow());
+      const rows = await selectReports(this.db, and(eq(reports.networkId, networkId), rowFilter));
+      const networkReports = isIncremental ? known : new NetworkReports();
+      networkReports.applyRows(rows, version, this.clock.getNow());
+      this.networks.set(networkId, networkReports);
+    }
+  }
+}

@@ -1,0 +1,72 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { CoreContext } from '../../context.js';
+import type { Transaction } from '../../db/database.js';
+import { reportLines, type ReportRow, reports, reportVersions } from '../../db/schema/reports.js';
+import { runTransaction } from '../../db/transaction.js';
+import type { NetworkId } from '../networks/network-registry.js';
+import { lockUser } from '../users/user-service.js';
+import { computeExpiresAt } from './report-lifetime.js';
+import { assertReportExists } from './report-queries.js';
+
+type ReportValues = Omit<typeof reports.$inferInsert, 'expiresAt' | 'version'>;
+
+/**
+ * Returns the version that the changed rows must carry. The counter stays locked until the commit,
+ * so versions become visible in order and a reader that has seen one has missed none before it.
+ */
+export async function incrementReportVersion(
+  tx: Transaction,
+  networkId: NetworkId,
+): Promise<number> {
+  await tx
+    .insert(reportVersions)
+    .values({ networkId, version: 1 })
+    .onDuplicateKeyUpdate({ set: { version: sql`${reportVersions.version} + 1` } });
+  const [{ version }] = await tx
+    .select()
+    .from(reportVersions)
+    .where(eq(reportVersions.networkId, networkId));
+  return version;
+}
+
+export async function insertReport(
+  tx: Transaction,
+  values: ReportValues,
+  lineIds: string[],
+): Promise<void> {
+  const expiresAt = computeExpiresAt(values.type, values.createdAt, values.thankCount ?? 0);
+  const version = await incrementReportVersion(tx, values.networkId);
+  await tx.insert(reports).values({ ...values, expiresAt, version });
+  if (lineIds.length > 0) {
+    await tx.insert(reportLines).values(lineIds.map((lineId) => ({ reportId: values.id, lineId })));
+  }
+}
+
+/**
+ * Locks the acting user and the report, then stores the columns that `computeChanges` returns and
+ * publishes them to the streams. `computeChanges` returns undefined to leave the report as it is.
+ */
+export function changeReport(
+  { db }: CoreContext,
+  { reportId, actorId }: { reportId: string; actorId: string },
+  computeChanges: (
+    tx: Transaction,
+    report: ReportRow,
+  ) => Promise<Partial<ReportRow> | undefined> | Partial<ReportRow> | undefined,
+): Promise<void> {
+  return runTransaction(db, async (tx) => {
+    await lockUser(tx, actorId);
+    const hasId = eq(reports.id, reportId);
+    const [report] = await tx.select().from(reports).where(hasId).for('update');
+    assertReportExists(report, reportId);
+    const changes = await computeChanges(tx, report);
+    if (changes) {
+      const version = await incrementReportVersion(tx, report.networkId);
+      await tx
+        .update(reports)
+        .set({ ...changes, version })
+        .where(hasId);
+    }
+  });
+}
