@@ -6,6 +6,7 @@ import type { AppEnv } from '../src/common/router.js';
 import { createSession } from '../src/modules/auth/session-service.js';
 import { runJob } from '../src/modules/jobs/job-runner.js';
 import { EmailSchema } from '../src/modules/users/user-schemas.js';
+import { createBillingRoutes } from './billing-routes.js';
 import { parseBody } from './parse-body.js';
 import type { StandIns } from './stand-ins.js';
 import { createOnboardedUser, TEST_LOGINS } from './test-logins.js';
@@ -39,6 +40,8 @@ export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
   });
 
   routes.get('/mail', (c) => c.json({ items: standIns.mailCatcher.mails }));
+
+  routes.route('/billing', createBillingRoutes());
 
   return routes;
 }

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
+import { setPremiumCommand } from './modules/premium/set-premium-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
 
@@ -11,6 +12,7 @@ process.chdir(process.env.INIT_CWD ?? '.');
 const program = new Command('pepin').description('Operator commands. Each reads DATABASE_URL.');
 
 program.addCommand(migrateDatabaseCommand);
+program.addCommand(setPremiumCommand);
 program.addCommand(importGtfsCommand);
 program.addCommand(importAddressesCommand);
 
