@@ -1,8 +1,14 @@
 import type { AppContext } from '../src/context.js';
+import { seedDemoReports } from './demo/demo-reports.js';
+import { seedDemoRiders } from './demo/demo-riders.js';
 import { seedSampleNetworks } from './sample-networks/seed-sample-networks.js';
 import { seedTestLogins } from './test-logins.js';
 
 export async function seedDatabase(context: AppContext): Promise<void> {
   await seedSampleNetworks(context);
   await seedTestLogins(context);
+  if (process.env.SEED_DEMO !== 'false') {
+    const riders = await seedDemoRiders(context);
+    await seedDemoReports(context, riders);
+  }
 }
