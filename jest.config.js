@@ -13,7 +13,10 @@ module.exports = {
     '^@jest-support/(.*)$': '<rootDir>/jest/$1',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/jest/mock-native-modules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/jest/mock-native-modules.ts',
+    '<rootDir>/jest/reset-app-state.ts',
+  ],
   transformIgnorePatterns: [
     nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ...otherIgnorePatterns,

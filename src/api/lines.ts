@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useNetworkId } from '@/stores/preferences-store';
+
+import { callApi } from './client';
+import { TIMETABLE_STALE_TIME_MS } from './query-client';
+import type { Line, Schemas } from './schemas';
+
+const NO_LINES: Line[] = [];
+
+// Every row of a list looks lines up, so the index of up to 2,000 lines is built once and shared.
+const lineIndexes = new WeakMap<Line[], ReadonlyMap<string, Line>>();
+
+function getLineIndex(lines: Line[]): ReadonlyMap<string, Line> {
+  const index = lineIndexes.get(lines) ?? new Map(lines.map((line) => [line.id, line]));
+  lineIndexes.set(lines, index);
+  return index;
+}
+
+/** The current network's lines, by mode and short name. */
+export function useLines(): UseQueryResult<Line[]> {
+  const network = useNetworkId();
+  return useQuery({
+    queryKey: ['lines', network],
+    queryFn: async () =>
+      (await callApi((client) => client.GET('/lines', { params: { query: { network } } }))).items,
+    staleTime: TIMETABLE_STALE_TIME_MS,
+    meta: { persist: true, isPublic: true },
+  });
+}
+
+/** Empty until the lines have loaded. */
+export function useLinesById(): ReadonlyMap<string, Line> {
+  return getLineIndex(useLines().data ?? NO_LINES);
+}
+
+/** The lines with these ids, in the same order, without those that are unknown. */
+export function useLinesWithIds(lineIds: readonly string[]): Line[] {
+  const linesById = useLinesById();
+  return lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
+}
+
+export function useLineGeometries(): UseQueryResult<Schemas['LineGeometry'][]> {
+  const network = useNetworkId();
+  return useQuery({
+    queryKey: ['line-geometries', network],
+    queryFn: async () => {
+      const params = { query: { network } };
+      return (await callApi((client) => client.GET('/line-geometries', { params }))).items;
+    },
+    staleTime: TIMETABLE_STALE_TIME_MS,
+    meta: { persist: true, isPublic: true },
+  });
+}
