@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { LiveReportsWatcher } from './live-reports-watcher';
+import { PositionWatcher } from './position-watcher';
+import { SessionWatcher } from './session-watcher';
+
+/** Components that render nothing and work on every screen, once a network is chosen. */
+export function BackgroundWatchers(): ReactElement {
+  return (
+    <>
+      <SessionWatcher />
+      <PositionWatcher />
+      <LiveReportsWatcher />
+    </>
+  );
+}
