@@ -1,0 +1,1 @@
+export { ClusterSheet as default } from '@/components/map/cluster-sheet';

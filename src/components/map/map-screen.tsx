@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCurrentNetwork, useNetworks } from '@/api/networks';
+import type { Network } from '@/api/schemas';
+import { QueryView } from '@/components/common/query-view';
+import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { Button } from '@/ui/button';
+import { Page } from '@/ui/page';
+import { colors, spacing } from '@/ui/tokens';
+
+import { FilterBar } from './filter-bar';
+import { FilterButton } from './filter-chips';
+import { LiveCard } from './live-card';
+import { MapNotices } from './map-notices';
+import { useMapStrings } from './map.i18n';
+import { NetworkMap } from './network-map';
+import { RecenterButton } from './recenter-button';
+import { SearchBar } from './search-bar';
+import { useMapCamera } from './use-map-camera';
+
+const TOP_CONTROLS_HEIGHT = 108;
+const DEFAULT_BOTTOM_BAR_HEIGHT = 80;
+
+function MapWithControls({ network }: { network: Network }): ReactElement {
+  const t = useMapStrings();
+  const insets = useSafeAreaInsets();
+  const camera = useMapCamera(network);
+  const requireSignIn = useRequireSignIn();
+  const [bottomBarHeight, setBottomBarHeight] = useState(DEFAULT_BOTTOM_BAR_HEIGHT);
+
+  return (
+    <View style={styles.screen}>
+      <NetworkMap
+        camera={camera}
+        topInset={insets.top + TOP_CONTROLS_HEIGHT}
+        bottomInset={bottomBarHeight}
+      />
+      <View style={[styles.top, { paddingTop: insets.top + spacing.md }]}>
+        <View style={styles.searchRow}>
+          <SearchBar />
+          <FilterButton isFloating />
+        </View>
+        <FilterBar isFloating />
+        <MapNotices network={network} />
+      </View>
+      <View style={styles.sideButtons}>
+        <RecenterButton network={network} onRecenter={camera.recenter} />
+      </View>
+      <View
+        style={styles.bottomBar}
+        onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+      >
+        <LiveCard />
+        <Button
+          label={t('report')}
+          icon="plus"
+          iconPosition="end"
+          size="large"
+          onPress={() => requireSignIn(() => router.push('/sheets/new-report'))}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function MapScreen(): ReactElement {
+  const networks = useNetworks();
+  const network = useCurrentNetwork();
+  if (network === undefined) {
+    return (
+      <Page>
+        <QueryView query={networks}>{() => null}</QueryView>
+      </Page>
+    );
+  }
+  return <MapWithControls key={network.id} network={network} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  top: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
+  searchRow: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+  sideButtons: { alignSelf: 'flex-end', gap: spacing.sm, margin: spacing.md },
+  bottomBar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,30 @@
+import { useLinesWithIds } from '@/api/lines';
+import type { Line, Report } from '@/api/schemas';
+import { useCommonStrings } from '@/components/common/common.i18n';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import { useMapStrings } from './map.i18n';
+
+export type ReportSubject = Pick<Report, 'type' | 'lineIds' | 'stopName' | 'createdAt'>;
+
+interface ReportSummary {
+  typeName: string;
+  lines: Line[];
+  stopName: string;
+  age: string;
+  /** The same facts as one sentence, for screen readers. */
+  label: string;
+}
+
+export function useReportSummary(report: ReportSubject, now: Date): ReportSummary {
+  const t = useMapStrings();
+  const tCommon = useCommonStrings();
+  const { formatAge } = useFormatters();
+  const lines = useLinesWithIds(report.lineIds);
+  const typeName = tCommon(`reportType.${report.type}`);
+  const stopName = report.stopName ?? t('noStop');
+  const age = formatAge(report.createdAt, now);
+  const lineNames = lines.map(({ mode, shortName }) => `${tCommon(`mode.${mode}`)} ${shortName}`);
+  const label = [typeName, ...lineNames, stopName, age].join(', ');
+  return { typeName, lines, stopName, age, label };
+}

@@ -1,0 +1,41 @@
+import { createStringsHook } from '@/lib/i18n';
+
+export const useOnboardingStrings = createStringsHook('onboarding', {
+  fr: {
+    welcome: 'Bienvenue sur Pépin',
+    pitch:
+      'Retards, incidents, affluence : ce qui se passe sur votre ligne, signalé par ceux qui y sont.',
+    chooseNetwork: 'Choisissez votre réseau',
+    unavailable: 'Bientôt disponible',
+    otherLanguage: 'English',
+    locationTitle: 'Où êtes-vous ?',
+    locationMessage: 'Votre position rend Pépin plus utile. Elle reste facultative.',
+    departuresTitle: 'Les départs autour de vous',
+    departuresMessage: 'Avec le temps de marche jusqu’au quai.',
+    reportsTitle: 'Un signalement en un geste',
+    reportsMessage: 'L’arrêt et la ligne sont déjà choisis.',
+    privacyTitle: 'Aucun suivi de vos trajets',
+    privacyMessage: 'Seuls vos signalements gardent une position.',
+    allow: 'Activer la position',
+    skip: 'Plus tard',
+    denied: 'Sans position, la carte s’ouvre sur le centre-ville.',
+  },
+  en: {
+    welcome: 'Welcome to Pépin',
+    pitch: 'Delays, incidents, crowds: what is happening on your line, from the people on it.',
+    chooseNetwork: 'Choose your network',
+    unavailable: 'Coming soon',
+    otherLanguage: 'Français',
+    locationTitle: 'Where are you?',
+    locationMessage: 'Your location makes Pépin more useful. It stays optional.',
+    departuresTitle: 'Departures around you',
+    departuresMessage: 'With the walking time to the platform.',
+    reportsTitle: 'Report in one gesture',
+    reportsMessage: 'The stop and the line are already chosen.',
+    privacyTitle: 'No tracking of your trips',
+    privacyMessage: 'Only your reports keep a position.',
+    allow: 'Turn on location',
+    skip: 'Not now',
+    denied: 'Without your location, the map opens on the city centre.',
+  },
+});
