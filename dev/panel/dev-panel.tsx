@@ -1,0 +1,87 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { endSession, startSession } from '@/api/me';
+import type { Schemas, User } from '@/api/schemas';
+import { useServices } from '@/services/services-context';
+import { ActionMenu } from '@/ui/action-menu';
+import { Icon } from '@/ui/icon';
+import { showToast } from '@/ui/toast-store';
+import { colors, radii } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { usePositionActions } from './use-position-actions';
+
+async function callDevRoute<Body>(url: string, body?: object): Promise<Body> {
+  const headers = { 'Content-Type': 'application/json' };
+  const response = await fetch(
+    url,
+    body && { method: 'POST', headers, body: JSON.stringify(body) },
+  );
+  if (!response.ok) {
+    throw new Error(`${url} returned ${response.status}`);
+  }
+  return (await response.json()) as Body;
+}
+
+/** A tab on the screen's edge that offers the test logins and a simulated position. */
+export function DevPanel(): ReactElement {
+  const { apiUrl } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const positionActions = usePositionActions();
+  const logins = useQuery({
+    queryKey: ['dev-logins', apiUrl],
+    queryFn: () => callDevRoute<{ items: Pick<User, 'email'>[] }>(`${apiUrl}/dev/logins`),
+    enabled: isOpen,
+  });
+  const signIn = useMutation({
+    mutationFn: (email: string) =>
+      callDevRoute<Schemas['Session']>(`${apiUrl}/dev/sessions`, { email }),
+    onSuccess: (session) => {
+      startSession(session);
+      showToast(`Signed in as ${session.user.email}`, 'success');
+    },
+    onError: (error) => showToast(error.message, 'danger'),
+  });
+
+  const loginActions = (logins.data?.items ?? []).map(({ email }) => ({
+    label: `Sign in as ${email}`,
+    icon: 'login' as const,
+    onPress: () => signIn.mutate(email),
+  }));
+
+  return (
+    <>
+      <Touchable aria-label="Dev tools" onPress={() => setIsOpen(true)} style={styles.target}>
+        <View style={styles.tab}>
+          <Icon name="wrench" size={14} color={colors.textMuted} />
+        </View>
+      </Touchable>
+      <ActionMenu
+        isVisible={isOpen}
+        title="Dev tools"
+        cancelLabel="Close"
+        onClose={() => setIsOpen(false)}
+        actions={[
+          ...positionActions,
+          ...loginActions,
+          { label: 'Sign out', icon: 'logout', onPress: endSession },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', left: 0, top: '45%', width: 24, minWidth: 24 },
+  tab: {
+    width: 16,
+    flex: 1,
+    justifyContent: 'center',
+    borderTopRightRadius: radii.sm,
+    borderBottomRightRadius: radii.sm,
+    backgroundColor: colors.raised,
+  },
+});
