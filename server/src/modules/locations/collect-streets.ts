@@ -64,7 +64,7 @@ function parseRow(
   const streetName = {
     name: cleanName(getField('nom_voie')),
     postcode: postcode && postcode.padStart(POSTCODE_LENGTH, '0'),
-    city: cleanName(getField('nom_commune')).replace(/ \d+(er|e) Arrondissement$/i, ''),
+    city: cleanName(getField('nom_commune')).replace(/ Arrondissement$/i, ''),
   };
   const number = Number(getField('numero'));
   const isTooLong = Object.values(streetName).some((text) => text.length > MAX_STREET_TEXT_LENGTH);

@@ -53,7 +53,12 @@ const AddressLocationSchema = z
   .openapi('AddressLocation');
 
 const LineLocationSchema = z
-  .object({ kind: z.literal('line'), id: z.string(), name: z.string() })
+  .object({
+    kind: z.literal('line'),
+    id: z.string(),
+    name: z.string(),
+    termini: z.array(z.string()),
+  })
   .openapi('LineLocation');
 
 export const LocationSchema = z

@@ -43,10 +43,11 @@ export async function searchLocations(
   if (terms.length === 0) return [];
 
   const lines = isRequested('line') ? searchLines(getLineEntries(timetable), terms) : [];
-  const lineLocations = lines.map(({ id, shortName }): Location => ({
+  const lineLocations = lines.map(({ id, shortName, termini }): Location => ({
     kind: 'line',
     id,
     name: shortName,
+    termini,
   }));
   if (terms.join('').length < MIN_NAME_QUERY_LENGTH) return lineLocations;
 

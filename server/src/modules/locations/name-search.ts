@@ -27,30 +27,41 @@ interface QueryTerm {
 
 /**
  * Returns the items whose name holds every term but the stop words, in no order. A term matches
- * whole, as a prefix, as an abbreviation or with one typo; a missing or extra space is a typo too.
+ * whole, as a prefix or as an abbreviation. If nothing matches, each term may have one typo, or
+ * the query one missing or extra space.
  */
 export function searchNames<Item>(index: NameIndex<Item>, terms: string[]): Match<Item>[] {
-  const matches = findMatches(index, terms);
+  const matches = findMatches(index, terms, false);
   if (matches.length > 0) return matches;
-  for (const variant of listSpacingVariants(index, terms).slice(0, MAX_SPACING_VARIANTS)) {
-    const variantMatches = findMatches(index, variant);
-    if (variantMatches.length > 0) return variantMatches;
-  }
-  return [];
+  const spacingVariants = listSpacingVariants(index, terms).slice(0, MAX_SPACING_VARIANTS);
+  const correctedMatches = [
+    ...findMatches(index, terms, true),
+    ...spacingVariants.flatMap((variant) => findMatches(index, variant, false)),
+  ];
+  return [...new Map(correctedMatches.map((match) => [match.item, match])).values()];
 }
 
 export function selectBestMatches<Item>(matches: Match<Item>[], limit: number): Match<Item>[] {
   return matches.sort((first, second) => second.score - first.score).slice(0, limit);
 }
 
-function findMatches<Item>(index: NameIndex<Item>, terms: string[]): Match<Item>[] {
+function findMatches<Item>(
+  index: NameIndex<Item>,
+  terms: string[],
+  allowsTypo: boolean,
+): Match<Item>[] {
   const hasOnlyStopWords = terms.every(isStopWord);
   const queryTerms = terms.map((term, position): QueryTerm => {
     const isRequired = hasOnlyStopWords || !isStopWord(term);
-    // A final stop word may be the start of a longer word: "gare de" precedes "gare denfert".
-    const isComplete = !isRequired && position < terms.length - 1;
-    const similarities = isComplete ? new Map([[term, SIMILARITY.exact]]) : matchTerm(index, term);
-    return { similarities, isRequired };
+    // A final stop word may start a longer word ("gare de" precedes "gare denfert"), and a final
+    // number a postcode. Elsewhere they match only themselves.
+    const canBePrefix = position === terms.length - 1 && !/^\d{1,2}$/.test(term);
+    const isLiteral = (!isRequired || isNumber(term)) && !canBePrefix;
+    const similarities = isLiteral ? new Map<string, number>() : matchTerm(index, term, allowsTypo);
+    return {
+      similarities: similarities.set(expandAbbreviation(term), SIMILARITY.exact),
+      isRequired,
+    };
   });
 
   const matches: Match<Item>[] = [];
@@ -61,19 +72,26 @@ function findMatches<Item>(index: NameIndex<Item>, terms: string[]): Match<Item>
   return matches;
 }
 
-function matchTerm<Item>(index: NameIndex<Item>, term: string): Map<string, number> {
-  const similarities = matchTypos(index, term);
+function isNumber(term: string): boolean {
+  return /^\d+$/.test(term);
+}
+
+function matchTerm<Item>(
+  index: NameIndex<Item>,
+  term: string,
+  allowsTypo: boolean,
+): Map<string, number> {
+  const similarities = allowsTypo ? matchTypos(index, term) : new Map<string, number>();
   for (const indexedTerm of index.atPrefix(term).keys()) {
     const completion = term.length / indexedTerm.length;
     similarities.set(indexedTerm, SIMILARITY.prefix + PREFIX_COMPLETION_WEIGHT * completion);
   }
-  return similarities.set(expandAbbreviation(term), SIMILARITY.exact);
+  return similarities;
 }
 
 function matchTypos<Item>(index: NameIndex<Item>, term: string): Map<string, number> {
   const similarities = new Map<string, number>();
-  const isNumber = /^\d+$/.test(term);
-  if (isNumber || term.length < MIN_TYPO_TERM_LENGTH || term.length > MAX_TYPO_TERM_LENGTH) {
+  if (isNumber(term) || term.length < MIN_TYPO_TERM_LENGTH || term.length > MAX_TYPO_TERM_LENGTH) {
     return similarities;
   }
   for (const edit of listSingleEdits(term)) {

@@ -16,6 +16,10 @@ const ABBREVIATIONS = new Map([
   ['gal', 'general'],
   ['mal', 'marechal'],
   ['dr', 'docteur'],
+  ['3', 'trois'],
+  ['4', 'quatre'],
+  ['8', 'huit'],
+  ['11', 'onze'],
 ]);
 
 const STOP_WORDS = new Set('a au aux d de des du en et l la le les sur'.split(' '));

@@ -64,13 +64,14 @@ export function searchStops(index: StopIndex, terms: string[], origin: Point): M
   return selectBestMatches(matches, MAX_STOP_COUNT);
 }
 
-/** For a stop that shares its name, returns a close stop that tells riders which one it is. */
+/** For a bus stop that shares its name, returns a close stop that tells riders which one it is. */
 export function findLandmarkName(index: StopIndex, station: Station): string | null {
   const { timetable, stationCountByName } = index;
   const isUnique = (candidate: Station): boolean =>
     stationCountByName.get(createNameKey(candidate)) === 1;
   const isRail = (candidate: Station): boolean => listRailModes(timetable, candidate).length > 0;
-  if (isUnique(station)) return null;
+  // A station is told apart by its lines.
+  if (isUnique(station) || isRail(station)) return null;
 
   const landmark =
     findNearest(timetable, station, RAIL_LANDMARK_RADIUS_KM, (candidate) => {
