@@ -20,6 +20,8 @@ const DEFAULT_ACCURACY_M = 15;
 const CAPTURE_SETTLE_MS = 500;
 // Chromium logs every refused or failed request, which tests cause on purpose.
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+// The web build of @gorhom/bottom-sheet reads a cleared ref when its text input unmounts.
+const SHEET_INPUT_UNMOUNT_PATTERN = /^could not find scrollable ref!$/;
 
 interface RiderPosition {
   lat: number;
@@ -63,7 +65,7 @@ function buildLocalStorage(api: ApiClient, options: RiderOptions): Record<string
 /** One device: a browser context with its own storage, position and session. */
 export class Rider {
   private readonly consoleMessages: string[] = [];
-  private readonly allowedPatterns = [FAILED_REQUEST_PATTERN];
+  private readonly allowedPatterns = [FAILED_REQUEST_PATTERN, SHEET_INPUT_UNMOUNT_PATTERN];
 
   private constructor(
     readonly page: Page,
