@@ -22,7 +22,7 @@ export async function startInstance(context: AppContext, app: Hono<AppEnv>): Pro
       const stopping = Promise.all([server.close(), stopBackgroundTasks()]);
       context.reportStreams.closeStreams();
       await stopping;
-      await context.database.pool.end();
+      await context.database.close();
     },
   };
 }

@@ -15,6 +15,6 @@ export async function runCommand(work: (context: CoreContext) => Promise<void>):
     await migrateDatabase(database);
     await work(createCoreContext({ database, clock: systemClock, logger: createLogger('warn') }));
   } finally {
-    await database.pool.end();
+    await database.close();
   }
 }

@@ -7,9 +7,14 @@ export function getDriverErrorCode(error: unknown): string | undefined {
     : undefined;
 }
 
-/** mysql2 marks connection errors with `fatal` and server errors with `sqlState`. */
+/** mysql2 marks connection errors with `fatal`, server errors with `sqlState`, a full pool with neither. */
 export function isDatabaseError(error: Error): boolean {
-  return error instanceof DrizzleQueryError || 'fatal' in error || 'sqlState' in error;
+  return (
+    error instanceof DrizzleQueryError ||
+    'fatal' in error ||
+    'sqlState' in error ||
+    error.message === 'Queue limit reached.'
+  );
 }
 
 export function isDuplicateKeyError(error: unknown): boolean {

@@ -4,6 +4,8 @@ import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool } from 'mysql2/promise';
 
 const POOL_SIZE = 10;
+/** Bounds the backlog that builds up during an outage; further queries fail at once. */
+const MAX_QUEUED_QUERY_COUNT = 2000;
 const CONNECT_TIMEOUT_MS = 3000;
 const DEFAULT_SOCKET_TIMEOUT_MS = 15_000;
 const SESSION_STATEMENTS = [
@@ -21,6 +23,7 @@ export interface Database {
   name: string;
   pool: Pool;
   db: Db;
+  close(): Promise<void>;
 }
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -42,6 +45,7 @@ export function openDatabase(url: string, socketTimeoutMs = DEFAULT_SOCKET_TIMEO
     timezone: 'Z',
     charset: 'utf8mb4',
     connectionLimit: POOL_SIZE,
+    queueLimit: MAX_QUEUED_QUERY_COUNT,
     connectTimeout: CONNECT_TIMEOUT_MS,
     stream: () => openSocket(url, socketTimeoutMs),
   });
@@ -53,5 +57,7 @@ export function openDatabase(url: string, socketTimeoutMs = DEFAULT_SOCKET_TIMEO
     }
   });
   const db = drizzle({ client: pool, casing: 'snake_case' });
-  return { url, name: getDatabaseName(url), pool, db };
+  // `end` rejects when a connection is already lost, which is no reason to fail a shutdown.
+  const close = (): Promise<void> => pool.end().catch(() => undefined);
+  return { url, name: getDatabaseName(url), pool, db, close };
 }
