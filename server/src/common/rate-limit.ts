@@ -1,10 +1,18 @@
 import { getTableName } from 'drizzle-orm';
-import { type RateLimiterAbstract, RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+import type { MiddlewareHandler } from 'hono';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterMySQL,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import type { CoreContext } from '../context.js';
 import { rateLimits } from '../db/schema/operations.js';
 import { ApiError } from './api-error.js';
+import { getClientAddress } from './client-address.js';
 import { computeSha256 } from './hash.js';
+import type { AppEnv } from './router.js';
 
 export interface RateLimit {
   name: string;
@@ -46,4 +54,16 @@ export async function enforceRateLimit(
     duration: rateLimit.windowS,
   });
   await consumePoint(limiter, rateLimit, computeSha256(subject));
+}
+
+/** Protects the CPU of one instance, so it counts in memory, per client address. */
+export function limitRequestRate(rateLimit: RateLimit): MiddlewareHandler<AppEnv> {
+  const limiter = new RateLimiterMemory({
+    points: rateLimit.maxCount,
+    duration: rateLimit.windowS,
+  });
+  return async (c, next) => {
+    await consumePoint(limiter, rateLimit, getClientAddress(c));
+    await next();
+  };
 }

@@ -1,3 +1,5 @@
+import { recordPersonalValues } from './personal-values.js';
+
 export class ApiClient {
   constructor(
     readonly baseUrl: string,
@@ -5,6 +7,8 @@ export class ApiClient {
   ) {}
 
   async send(method: string, path: string, body?: unknown, headers = {}) {
+    const query = Object.fromEntries(new URL(path, this.baseUrl).searchParams);
+    recordPersonalValues({ token: this.token, ...query, ...Object(body) });
     const response = await fetch(this.baseUrl + path, {
       method,
       headers: {

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
+
+import type { CoreContext } from '../../src/context.js';
+import { reports } from '../../src/db/schema/reports.js';
 import type { ApiClient } from './api-client.js';
 
 /** A valid body for POST /reports, at Bellecour in Lyon. The network needs an imported feed. */
@@ -31,4 +35,9 @@ export async function createReport(author: ApiClient, overrides = {}) {
 export async function listReportIds(client: ApiClient, query = 'network=lyon') {
   const { body } = await client.get(`/reports?${query}`);
   return body.items.map((report) => report.id);
+}
+
+export async function listStoredReportIds({ db }: CoreContext, userId: string) {
+  const rows = await db.select().from(reports).where(eq(reports.userId, userId));
+  return rows.map((row) => row.id);
 }

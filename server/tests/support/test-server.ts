@@ -46,7 +46,7 @@ export class TestServer {
     this.api = new ApiClient(this.url);
     this.stop = async () => {
       await Promise.all([httpServer.close(), mailCatcher.close()]);
-      await this.context.database.pool.end();
+      await this.context.database.close();
     };
     return this;
   }
