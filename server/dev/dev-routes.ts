@@ -5,9 +5,11 @@ import { JOBS, refreshStores } from '../src/background-tasks.js';
 import type { AppEnv } from '../src/common/router.js';
 import { createSession } from '../src/modules/auth/session-service.js';
 import { runJob } from '../src/modules/jobs/job-runner.js';
+import { pollTransitFeed } from '../src/modules/realtime/poll-transit-feed.js';
 import { EmailSchema } from '../src/modules/users/user-schemas.js';
 import { createBillingRoutes } from './billing-routes.js';
 import { parseBody } from './parse-body.js';
+import { createFeedRoutes } from './stand-in-feed/feed-routes.js';
 import type { StandIns } from './stand-ins.js';
 import { createOnboardedUser, TEST_LOGINS } from './test-logins.js';
 
@@ -28,6 +30,7 @@ export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
     const { now } = await parseBody(c.req, z.object({ now: z.iso.datetime({ offset: true }) }));
     standIns.clock.setNow(new Date(now));
     await refreshStores(c.var.context);
+    await pollTransitFeed(c.var.context);
     return c.json({ now });
   });
 
@@ -41,6 +44,7 @@ export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
 
   routes.get('/mail', (c) => c.json({ items: standIns.mailCatcher.mails }));
 
+  routes.route('/feed', createFeedRoutes(standIns.transitFeed));
   routes.route('/billing', createBillingRoutes());
 
   return routes;

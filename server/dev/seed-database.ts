@@ -1,4 +1,5 @@
 import type { AppContext } from '../src/context.js';
+import { pollTransitFeed } from '../src/modules/realtime/poll-transit-feed.js';
 import { seedDemoReports } from './demo/demo-reports.js';
 import { seedDemoRiders } from './demo/demo-riders.js';
 import { seedSampleNetworks } from './sample-networks/seed-sample-networks.js';
@@ -6,6 +7,7 @@ import { seedTestLogins } from './test-logins.js';
 
 export async function seedDatabase(context: AppContext): Promise<void> {
   await seedSampleNetworks(context);
+  await pollTransitFeed(context);
   await seedTestLogins(context);
   if (process.env.SEED_DEMO !== 'false') {
     const riders = await seedDemoRiders(context);

@@ -4,16 +4,19 @@ import { createSmtpMailer } from '../src/common/mailer.js';
 import { readConfig } from '../src/config.js';
 import { type AppContext, createAppContext } from '../src/context.js';
 import { openDatabase } from '../src/db/database.js';
+import { createHttpTransitFeed } from '../src/modules/realtime/http-transit-feed.js';
 import type { MailCatcher } from './mail-catcher.js';
+import { StandInFeed } from './stand-in-feed/stand-in-feed.js';
 
 /** What the /dev routes and the tests control in place of the outside world. */
 export interface StandIns {
   clock: Clock & { setNow(now: Date): void };
   mailCatcher: MailCatcher;
+  transitFeed: StandInFeed;
 }
 
 export function createStandIns(clock: StandIns['clock'], mailCatcher: MailCatcher): StandIns {
-  return { clock, mailCatcher };
+  return { clock, mailCatcher, transitFeed: new StandInFeed() };
 }
 
 export function createDevContext(
@@ -32,5 +35,9 @@ export function createDevContext(
     database: openDatabase(config.DATABASE_URL),
     clock: standIns.clock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    transitFeed:
+      config.REALTIME_FEEDS.length > 0
+        ? createHttpTransitFeed(config.REALTIME_FEEDS)
+        : standIns.transitFeed,
   });
 }

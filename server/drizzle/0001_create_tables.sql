@@ -135,6 +135,23 @@ CREATE TABLE `packs` (
 	CONSTRAINT `packs_name_unique` UNIQUE(`name`)
 );
 --> statement-breakpoint
+CREATE TABLE `line_air_conditioning` (
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`is_air_conditioned` boolean NOT NULL,
+	CONSTRAINT `line_air_conditioning_line_id` PRIMARY KEY(`line_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `realtime_documents` (
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`kind` enum('trip-updates','alerts','departures','traffic-messages') NOT NULL,
+	`content` mediumblob NOT NULL,
+	`content_sha256` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`is_demo` boolean NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`failed_at` datetime(3),
+	CONSTRAINT `realtime_documents_network_id_kind_pk` PRIMARY KEY(`network_id`,`kind`)
+);
+--> statement-breakpoint
 CREATE TABLE `report_lines` (
 	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,

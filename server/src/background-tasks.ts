@@ -3,8 +3,11 @@ import { setMaxListeners } from 'node:events';
 import { pollUntilAborted, type RecurringTask } from './common/polling.js';
 import type { AppContext } from './context.js';
 import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
+import { refreshAirConditioningTask } from './modules/departures/air-conditioning.js';
 import { runJobIfDue } from './modules/jobs/job-runner.js';
 import { refreshLocationIndexesTask } from './modules/locations/location-service.js';
+import { pollTransitFeedJob } from './modules/realtime/poll-transit-feed.js';
+import { refreshRealtimeTask } from './modules/realtime/realtime-store.js';
 import { applyReportRetentionJob } from './modules/reports/report-retention.js';
 import { broadcastReportsTask } from './modules/reports/report-stream-hub.js';
 import { refreshTimetablesTask } from './modules/timetables/timetable-store.js';
@@ -12,12 +15,18 @@ import { refreshTimetablesTask } from './modules/timetables/timetable-store.js';
 /** Run on every instance: each brings one in-memory store up to date with MySQL. */
 const STORE_REFRESH_TASKS: RecurringTask[] = [
   refreshTimetablesTask,
+  refreshRealtimeTask,
+  refreshAirConditioningTask,
   refreshLocationIndexesTask,
   broadcastReportsTask,
 ];
 
 /** Run on one instance at a time. Each is idempotent and catches up after downtime. */
-export const JOBS: RecurringTask[] = [deleteExpiredCredentialsJob, applyReportRetentionJob];
+export const JOBS: RecurringTask[] = [
+  pollTransitFeedJob,
+  deleteExpiredCredentialsJob,
+  applyReportRetentionJob,
+];
 
 export async function refreshStores(context: AppContext): Promise<void> {
   for (const task of STORE_REFRESH_TASKS) {

@@ -2,9 +2,11 @@ import { Command } from 'commander';
 
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
+import { setAirConditioningCommand } from './modules/departures/set-air-conditioning-command.js';
 import { setPremiumCommand } from './modules/premium/set-premium-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
+import { importRealtimeCommand } from './modules/realtime/import-realtime-command.js';
 
 // `npm --prefix server` changes the working directory; file arguments are relative to the caller's.
 process.chdir(process.env.INIT_CWD ?? '.');
@@ -15,5 +17,7 @@ program.addCommand(migrateDatabaseCommand);
 program.addCommand(setPremiumCommand);
 program.addCommand(importGtfsCommand);
 program.addCommand(importAddressesCommand);
+program.addCommand(importRealtimeCommand);
+program.addCommand(setAirConditioningCommand);
 
 await program.parseAsync().catch(exitWithError);

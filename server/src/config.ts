@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { OperatorError } from './common/operator-error.js';
+import { FeedSettingsSchema } from './modules/realtime/http-transit-feed.js';
 
 const DatabaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^mysql$/, error: 'expected mysql://user:password@host/name' }),
@@ -13,6 +14,8 @@ const ServerEnvironmentSchema = DatabaseEnvironmentSchema.extend({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   REQUEST_TIMEOUT_MS: z.coerce.number().int().positive().default(4500),
+  REALTIME_FEEDS: FeedSettingsSchema.default([]),
+  REALTIME_TIMEOUT_MS: z.coerce.number().int().positive().max(10_000).default(8000),
   MAX_STREAM_COUNT: z.coerce.number().int().positive().default(10_000),
 });
 

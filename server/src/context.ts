@@ -3,7 +3,10 @@ import type { Logger } from './common/logger.js';
 import type { Mailer } from './common/mailer.js';
 import type { Config } from './config.js';
 import type { Database, Db } from './db/database.js';
+import { AirConditioningStore } from './modules/departures/air-conditioning.js';
 import { AddressStore } from './modules/locations/address-store.js';
+import { RealtimeStore } from './modules/realtime/realtime-store.js';
+import type { TransitFeed } from './modules/realtime/transit-feed.js';
 import { LiveReportStore } from './modules/reports/live-report-store.js';
 import { ReportStreamHub } from './modules/reports/report-stream-hub.js';
 import { TimetableStore } from './modules/timetables/timetable-store.js';
@@ -18,12 +21,15 @@ interface CoreDependencies {
 export interface AppDependencies extends CoreDependencies {
   config: Config;
   mailer: Mailer;
+  transitFeed: TransitFeed;
 }
 
 /** What the server and the CLI share. The stores cache data whose only source is MySQL. */
 export interface CoreContext extends CoreDependencies {
   db: Db;
   timetables: TimetableStore;
+  realtime: RealtimeStore;
+  airConditioning: AirConditioningStore;
   addresses: AddressStore;
   liveReports: LiveReportStore;
 }
@@ -34,11 +40,14 @@ export interface AppContext extends CoreContext, AppDependencies {
 
 export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   const { db } = dependencies.database;
+  const timetables = new TimetableStore(db);
   return {
     ...dependencies,
     db,
     addresses: new AddressStore(db),
-    timetables: new TimetableStore(db),
+    timetables,
+    realtime: new RealtimeStore(db, timetables),
+    airConditioning: new AirConditioningStore(db),
     liveReports: new LiveReportStore(db, dependencies.clock),
   };
 }

@@ -8,6 +8,7 @@ import { createAppContext } from './context.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate-database.js';
 import { startInstance, stopOnSignal } from './instance.js';
+import { createHttpTransitFeed } from './modules/realtime/http-transit-feed.js';
 
 async function startServer(): Promise<void> {
   const config = readConfig(process.env);
@@ -17,6 +18,7 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    transitFeed: createHttpTransitFeed(config.REALTIME_FEEDS),
   });
   await migrateDatabase(context.database);
   const instance = await startInstance(context, createApp(context));

@@ -1,6 +1,8 @@
 import { createRouter } from './common/router.js';
 import { authRoutes } from './modules/auth/auth-routes.js';
+import { departureRoutes } from './modules/departures/departures-routes.js';
 import { healthRoutes } from './modules/health/health-routes.js';
+import { trafficMessageRoutes } from './modules/traffic-messages/traffic-messages-routes.js';
 import { userRoutes } from './modules/users/user-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
 import { locationRoutes } from './modules/locations/location-routes.js';
@@ -18,6 +20,8 @@ apiRoutes.route('/', networkRoutes);
 apiRoutes.route('/', lineRoutes);
 apiRoutes.route('/', stopRoutes);
 apiRoutes.route('/', locationRoutes);
+apiRoutes.route('/', departureRoutes);
+apiRoutes.route('/', trafficMessageRoutes);
 // Before reportRoutes, whose /reports/{id} also matches /reports/stream.
 apiRoutes.route('/', liveReportRoutes);
 apiRoutes.route('/', reportRoutes);

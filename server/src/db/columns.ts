@@ -18,6 +18,8 @@ export const nameColumn = customType<{
   configRequired: true;
 }>({ dataType: ({ length }) => `varchar(${length}) COLLATE utf8mb4_unicode_520_ci` });
 
+export const mediumBlobColumn = customType<{ data: Buffer }>({ dataType: () => 'mediumblob' });
+
 export function instantColumn(): MySqlDateTimeBuilderInitial<''> {
   return datetime({ mode: 'date', fsp: 3 });
 }

@@ -1,8 +1,6 @@
-import { customType, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 
-import { idColumn, instantColumn } from '../columns.js';
-
-const mediumBlobColumn = customType<{ data: Buffer }>({ dataType: () => 'mediumblob' });
+import { idColumn, instantColumn, mediumBlobColumn } from '../columns.js';
 
 /** The current timetable of each imported network. An import locks its row. */
 export const timetables = mysqlTable('timetables', {

@@ -8,6 +8,7 @@ const EPOCH_WEEKDAY = 4;
 const MAX_CACHED_DAY_COUNT = 16;
 
 const serviceFlagsCache = new WeakMap<Service[], Map<number, Uint8Array>>();
+const dayStartCache = new Map<number, number>();
 
 /** Returns the service day of the calendar date that contains `instant` in the timetable's zone. */
 export function getServiceDay(instant: Date): number {
@@ -18,6 +19,16 @@ export function getServiceDay(instant: Date): number {
 
 /** Returns the instant from which GTFS times count: local noon minus 12 h, not local midnight. */
 export function getServiceDayStartMs(serviceDay: number): number {
+  const cachedStartMs = dayStartCache.get(serviceDay);
+  if (cachedStartMs !== undefined) return cachedStartMs;
+
+  const startMs = computeServiceDayStartMs(serviceDay);
+  if (dayStartCache.size >= MAX_CACHED_DAY_COUNT) dayStartCache.clear();
+  dayStartCache.set(serviceDay, startMs);
+  return startMs;
+}
+
+function computeServiceDayStartMs(serviceDay: number): number {
   const date = new Date(serviceDay * millisecondsInDay);
   const noon = new TZDate(
     date.getUTCFullYear(),

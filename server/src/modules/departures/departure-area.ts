@@ -1,0 +1,130 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import type { Point } from '../../common/geo.js';
+import {
+  type AddedTrip,
+  type Call,
+  getCallPlatformIndex,
+  getExpectedDepartureMs,
+  type TimeRange,
+} from '../realtime/dated-trip.js';
+import {
+  type BoardingPoint,
+  findExpectedCalls,
+  isExpectedIn,
+  listAddedCalls,
+  listBoardingPoints,
+} from '../realtime/find-calls.js';
+import { groupBy } from '../timetables/collections.js';
+import { findNearbyPlatforms } from '../timetables/spatial-search.js';
+import type { Station } from '../timetables/timetable.js';
+import type { DepartureSnapshot } from './departure-snapshot.js';
+
+const NEARBY_RADIUS_M = 800;
+/** Covers a line that runs one day a week. */
+const MAX_LOOKAHEAD_MS = 8 * millisecondsInDay;
+
+/** Where a rider can board: at one station, or around a position. */
+export interface DepartureArea {
+  /** Nearest first around a position. */
+  platformIndexes: number[];
+  points: BoardingPoint[];
+  addedCalls: Call<AddedTrip>[];
+  /** Whether a trip that passes twice is listed only at its next visit. */
+  isOneCallPerTrip: boolean;
+}
+
+export function getStationArea(
+  { timetable, realtime }: DepartureSnapshot,
+  { platformIndexes }: Station,
+): DepartureArea {
+  return {
+    platformIndexes,
+    points: listBoardingPoints(timetable, platformIndexes),
+    addedCalls: listAddedCalls(realtime, platformIndexes),
+    isOneCallPerTrip: false,
+  };
+}
+
+/** Keeps the items at the station of the first one. */
+function keepFirstStation<Item>(items: Item[], getStationIndex: (item: Item) => number): Item[] {
+  return items.filter((item) => getStationIndex(item) === getStationIndex(items[0]));
+}
+
+/** Each trip is boarded at the closest station that it serves. */
+export function getNearbyArea(
+  { timetable, realtime }: DepartureSnapshot,
+  origin: Point,
+): DepartureArea {
+  const { platforms, patterns } = timetable;
+  const matches = findNearbyPlatforms(timetable, origin, NEARBY_RADIUS_M);
+  const platformIndexes = matches.map(({ index }) => index);
+  const points = groupBy(
+    listBoardingPoints(timetable, platformIndexes),
+    (point) => point.patternIndex,
+  );
+  const addedCalls = groupBy(listAddedCalls(realtime, platformIndexes), (call) => call.trip);
+  const getPointStationIndex = ({ patternIndex, position }: BoardingPoint): number =>
+    platforms[patterns[patternIndex].platformIndexes[position]].stationIndex;
+  const getCallStationIndex = (call: Call): number =>
+    platforms[getCallPlatformIndex(call)].stationIndex;
+  return {
+    platformIndexes,
+    points: [...points.values()].flatMap((group) => keepFirstStation(group, getPointStationIndex)),
+    addedCalls: [...addedCalls.values()].flatMap((group) =>
+      keepFirstStation(group, getCallStationIndex),
+    ),
+    isOneCallPerTrip: true,
+  };
+}
+
+export function filterAreaByLine(
+  { timetable }: DepartureSnapshot,
+  area: DepartureArea,
+  isLineKept: (lineIndex: number) => boolean,
+): DepartureArea {
+  return {
+    ...area,
+    points: area.points.filter((point) =>
+      isLineKept(timetable.patterns[point.patternIndex].lineIndex),
+    ),
+    addedCalls: area.addedCalls.filter(({ trip }) => isLineKept(trip.pattern.lineIndex)),
+  };
+}
+
+function keepFirstCallOfEachTrip(calls: Call[]): Call[] {
+  const tripKeys = new Set<string>();
+  return calls.filter(({ trip }) => {
+    const tripKey =
+      'addedTripId' in trip ? trip.addedTripId : `${trip.serviceDay}/${trip.tripIndex}`;
+    return !tripKeys.has(tripKey) && tripKeys.add(tripKey);
+  });
+}
+
+/** Returns the area's calls that are expected in `range`, by time, then nearest first. */
+export function listAreaCalls(
+  { timetable, realtime }: DepartureSnapshot,
+  area: DepartureArea,
+  range: TimeRange,
+): Call[] {
+  const calls = [
+    ...findExpectedCalls(timetable, realtime, area.points, range),
+    ...area.addedCalls.filter((call) => isExpectedIn(call, range)),
+  ].sort((first, second) => getExpectedDepartureMs(first) - getExpectedDepartureMs(second));
+  return area.isOneCallPerTrip ? keepFirstCallOfEachTrip(calls) : calls;
+}
+
+/** Returns the earliest accepted call from `fromMs` on. The range doubles, so the usual case is cheap. */
+export function findFirstAreaCall(
+  snapshot: DepartureSnapshot,
+  area: DepartureArea,
+  fromMs: number,
+  isAccepted: (call: Call) => boolean,
+): Call | undefined {
+  for (let spanMs = millisecondsInHour; spanMs < 2 * MAX_LOOKAHEAD_MS; spanMs *= 2) {
+    const toMs = fromMs + Math.min(spanMs, MAX_LOOKAHEAD_MS);
+    const call = listAreaCalls(snapshot, area, { fromMs, toMs }).find(isAccepted);
+    if (call) return call;
+  }
+  return undefined;
+}

@@ -1,0 +1,95 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { ApiError } from '../../common/api-error.js';
+import type { Point } from '../../common/geo.js';
+import type { CoreContext } from '../../context.js';
+import { type Mode, MODES } from '../networks/network-registry.js';
+import { type Call, getExpectedDepartureMs, isCallSkipped } from '../realtime/dated-trip.js';
+import { findStation } from '../timetables/timetable-queries.js';
+import type { Timetable } from '../timetables/timetable.js';
+import {
+  type DepartureArea,
+  filterAreaByLine,
+  findFirstAreaCall,
+  getNearbyArea,
+  getStationArea,
+  listAreaCalls,
+} from './departure-area.js';
+import { type DepartureSnapshot, getDepartureSnapshot } from './departure-snapshot.js';
+import { type DepartureList, type DepartureQuery, readOrigin } from './departures-schemas.js';
+import { isCatchable, toDeparture, toDepartureStatus } from './to-departure.js';
+
+const LIST_SPAN_MS = millisecondsInHour;
+/** Timetables are rounded to the minute, so a vehicle that is just due may still be at the platform. */
+const DUE_GRACE_MS = 30_000;
+
+function getArea(
+  snapshot: DepartureSnapshot,
+  { stopId, network }: DepartureQuery,
+  origin?: Point,
+): DepartureArea {
+  if (stopId !== undefined) {
+    const station = findStation(snapshot.timetable, stopId);
+    if (station) return getStationArea(snapshot, station);
+    throw new ApiError('UNKNOWN_STOP', `stopId ${stopId} is not a stop of network ${network}`);
+  }
+  if (origin) return getNearbyArea(snapshot, origin);
+  throw new ApiError('INVALID_REQUEST', 'query: expected stopId, or lat and lng');
+}
+
+function listAreaModes({ lines, patterns }: Timetable, area: DepartureArea): Mode[] {
+  const modes = new Set(
+    area.points.map((point) => lines[patterns[point.patternIndex].lineIndex].mode),
+  );
+  return MODES.filter((mode) => modes.has(mode));
+}
+
+// A cursor is `<expected time>_<number of calls already sent with that time>`. Unlike an offset,
+// it stays valid while earlier departures leave the list.
+function createCursor(calls: Call[], endIndex: number): string {
+  const expectedMs = getExpectedDepartureMs(calls[endIndex]);
+  const firstIndex = calls.findIndex((call) => getExpectedDepartureMs(call) === expectedMs);
+  return `${expectedMs}_${endIndex - firstIndex}`;
+}
+
+function findCursorIndex(calls: Call[], cursor: string): number {
+  const [cursorMs, sentCount] = cursor.split('_').map(Number);
+  const earlierCount = calls.filter((call) => getExpectedDepartureMs(call) < cursorMs).length;
+  const tiedCount = calls.filter((call) => getExpectedDepartureMs(call) === cursorMs).length;
+  return earlierCount + Math.min(sentCount, tiedCount);
+}
+
+export function listDepartures(context: CoreContext, query: DepartureQuery): DepartureList {
+  const snapshot = getDepartureSnapshot(context, query.network);
+  const { timetable } = snapshot;
+  const nowMs = snapshot.now.getTime();
+  const origin = readOrigin(query);
+  const wholeArea = getArea(snapshot, query, origin);
+  const area = filterAreaByLine(
+    snapshot,
+    wholeArea,
+    (lineIndex) => query.modes?.includes(timetable.lines[lineIndex].mode) ?? true,
+  );
+
+  const range = { fromMs: nowMs - DUE_GRACE_MS, toMs: nowMs + LIST_SPAN_MS };
+  const isListed = (call: Call): boolean =>
+    !query.catchableOnly || !origin || isCatchable(snapshot, call, origin);
+  const calls = listAreaCalls(snapshot, area, range).filter(isListed);
+  const startIndex = query.cursor === undefined ? 0 : findCursorIndex(calls, query.cursor);
+  const endIndex = startIndex + query.limit;
+  const firstCall = calls.every(isCallSkipped)
+    ? findFirstAreaCall(snapshot, area, range.toMs, (call) => !isCallSkipped(call))
+    : undefined;
+
+  const stationIndexes = area.platformIndexes.map(
+    (index) => timetable.platforms[index].stationIndex,
+  );
+  return {
+    items: calls.slice(startIndex, endIndex).map((call) => toDeparture(snapshot, call, origin)),
+    nextCursor: endIndex < calls.length ? createCursor(calls, endIndex) : undefined,
+    firstDeparture: firstCall ? toDeparture(snapshot, firstCall, origin) : null,
+    stopCount: new Set(stationIndexes).size,
+    modes: listAreaModes(timetable, wholeArea),
+    ...toDepartureStatus(snapshot),
+  };
+}
