@@ -41,6 +41,15 @@ export function useLinesWithIds(lineIds: readonly string[]): Line[] {
   return lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
 }
 
+export function useLineDetail(id: string): UseQueryResult<Schemas['LineDetail']> {
+  return useQuery({
+    queryKey: ['line', id],
+    queryFn: () => callApi((client) => client.GET('/lines/{id}', { params: { path: { id } } })),
+    staleTime: TIMETABLE_STALE_TIME_MS,
+    meta: { persist: true, isPublic: true },
+  });
+}
+
 export function useLineGeometries(): UseQueryResult<Schemas['LineGeometry'][]> {
   const network = useNetworkId();
   return useQuery({

@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Rendered under the title and the subtitle. */
+  details?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   value?: string;
@@ -36,6 +38,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
 function RowContent({
   title,
   subtitle,
+  details,
   icon,
   leading,
   value,
@@ -65,6 +68,7 @@ function RowContent({
           {title}
         </Text>
         {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
+        {details !== undefined && <View style={styles.details}>{details}</View>}
       </View>
       {value !== undefined && (
         <Text color="textMuted" align="right" isTabular style={styles.value}>
@@ -143,6 +147,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   title: { fontFamily: fontFamilies.medium },
+  details: { marginTop: spacing.xs },
   value: { maxWidth: '45%' },
   chevron: { marginHorizontal: -spacing.xs },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

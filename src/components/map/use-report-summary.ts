@@ -1,6 +1,7 @@
 import { useLinesWithIds } from '@/api/lines';
 import type { Line, Report } from '@/api/schemas';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { useLineLabels } from '@/components/common/use-line-labels';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { useMapStrings } from './map.i18n';
@@ -19,12 +20,12 @@ interface ReportSummary {
 export function useReportSummary(report: ReportSubject, now: Date): ReportSummary {
   const t = useMapStrings();
   const tCommon = useCommonStrings();
+  const { formatLineName } = useLineLabels();
   const { formatAge } = useFormatters();
   const lines = useLinesWithIds(report.lineIds);
   const typeName = tCommon(`reportType.${report.type}`);
   const stopName = report.stopName ?? t('noStop');
   const age = formatAge(report.createdAt, now);
-  const lineNames = lines.map(({ mode, shortName }) => `${tCommon(`mode.${mode}`)} ${shortName}`);
-  const label = [typeName, ...lineNames, stopName, age].join(', ');
+  const label = [typeName, ...lines.map(formatLineName), stopName, age].join(', ');
   return { typeName, lines, stopName, age, label };
 }
