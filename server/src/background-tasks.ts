@@ -4,6 +4,7 @@ import { pollUntilAborted, type RecurringTask } from './common/polling.js';
 import type { AppContext } from './context.js';
 import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
 import { refreshAirConditioningTask } from './modules/departures/air-conditioning.js';
+import { openPredictionsJob, settleGamesJob } from './modules/game/game-jobs.js';
 import { runJobIfDue } from './modules/jobs/job-runner.js';
 import { refreshLocationIndexesTask } from './modules/locations/location-service.js';
 import { pollTransitFeedJob } from './modules/realtime/poll-transit-feed.js';
@@ -26,6 +27,8 @@ export const JOBS: RecurringTask[] = [
   pollTransitFeedJob,
   deleteExpiredCredentialsJob,
   applyReportRetentionJob,
+  settleGamesJob,
+  openPredictionsJob,
 ];
 
 export async function refreshStores(context: AppContext): Promise<void> {

@@ -4,6 +4,7 @@ import type { Mailer } from './common/mailer.js';
 import type { Config } from './config.js';
 import type { Database, Db } from './db/database.js';
 import { AirConditioningStore } from './modules/departures/air-conditioning.js';
+import { StandingsCache } from './modules/game/standings-cache.js';
 import { AddressStore } from './modules/locations/address-store.js';
 import { RealtimeStore } from './modules/realtime/realtime-store.js';
 import type { TransitFeed } from './modules/realtime/transit-feed.js';
@@ -27,6 +28,7 @@ export interface AppDependencies extends CoreDependencies {
 /** What the server and the CLI share. The stores cache data whose only source is MySQL. */
 export interface CoreContext extends CoreDependencies {
   db: Db;
+  standings: StandingsCache;
   timetables: TimetableStore;
   realtime: RealtimeStore;
   airConditioning: AirConditioningStore;
@@ -44,6 +46,7 @@ export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   return {
     ...dependencies,
     db,
+    standings: new StandingsCache(db),
     addresses: new AddressStore(db),
     timetables,
     realtime: new RealtimeStore(db, timetables),

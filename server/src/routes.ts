@@ -1,7 +1,10 @@
 import { createRouter } from './common/router.js';
 import { authRoutes } from './modules/auth/auth-routes.js';
+import { badgeRoutes } from './modules/badges/badge-routes.js';
 import { departureRoutes } from './modules/departures/departures-routes.js';
+import { gameRoutes } from './modules/game/game-routes.js';
 import { healthRoutes } from './modules/health/health-routes.js';
+import { packRoutes } from './modules/packs/pack-routes.js';
 import { trafficMessageRoutes } from './modules/traffic-messages/traffic-messages-routes.js';
 import { userRoutes } from './modules/users/user-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
@@ -25,3 +28,6 @@ apiRoutes.route('/', trafficMessageRoutes);
 // Before reportRoutes, whose /reports/{id} also matches /reports/stream.
 apiRoutes.route('/', liveReportRoutes);
 apiRoutes.route('/', reportRoutes);
+apiRoutes.route('/', gameRoutes);
+apiRoutes.route('/', packRoutes);
+apiRoutes.route('/', badgeRoutes);
