@@ -23,7 +23,11 @@ function listSourceFiles(): string[] {
 
 function hashSources(): string {
   const hash = createHash('sha256');
-  for (const file of ['package-lock.json', ...listSourceFiles()]) {
+  for (const file of [
+    'package-lock.json',
+    path.relative(ROOT_DIRECTORY, __filename),
+    ...listSourceFiles(),
+  ]) {
     hash.update(file).update(readFileSync(path.join(ROOT_DIRECTORY, file)));
   }
   return hash.digest('hex');
@@ -37,7 +41,7 @@ export default function exportBrowserBuild() {
   }
   const expoCli = require.resolve('expo/bin/cli');
   // A development bundle keeps React's warnings, which fail a test.
-  execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--dev'], {
+  execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--dev', '--no-minify'], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -22,6 +22,8 @@ const CAPTURE_SETTLE_MS = 500;
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 // The web build of @gorhom/bottom-sheet reads a cleared ref when its text input unmounts.
 const SHEET_INPUT_UNMOUNT_PATTERN = /^could not find scrollable ref!$/;
+// Riders ask for reduced motion, so that captures are still.
+const REDUCED_MOTION_PATTERN = /^\[Reanimated\] Reduced motion setting is enabled/;
 
 interface RiderPosition {
   lat: number;
@@ -65,7 +67,11 @@ function buildLocalStorage(api: ApiClient, options: RiderOptions): Record<string
 /** One device: a browser context with its own storage, position and session. */
 export class Rider {
   private readonly consoleMessages: string[] = [];
-  private readonly allowedPatterns = [FAILED_REQUEST_PATTERN, SHEET_INPUT_UNMOUNT_PATTERN];
+  private readonly allowedPatterns = [
+    FAILED_REQUEST_PATTERN,
+    SHEET_INPUT_UNMOUNT_PATTERN,
+    REDUCED_MOTION_PATTERN,
+  ];
 
   private constructor(
     readonly page: Page,
@@ -95,6 +101,8 @@ export class Rider {
       permissions: options.position && ['geolocation'],
       storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },
     });
+    // A development bundle opens Metro's sockets, and no Metro is running.
+    await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
     return new Rider(await context.newPage(), riderApi);
   }
 

@@ -8,16 +8,8 @@ import { callApi } from './client';
 import { queryClient } from './query-client';
 import type { NetworkId, Report, Schemas } from './schemas';
 
-export interface ReportSnapshot {
-  /** The network's change counter that `items` reflect. */
-  version: number;
-  items: Report[];
-}
-
-export interface ReportChanges extends ReportSnapshot {
-  isSnapshot: boolean;
-  removedIds: string[];
-}
+type ReportSnapshot = Schemas['ReportList'];
+export type ReportChanges = Schemas['ReportChanges'];
 
 function getQueryKey(networkId: NetworkId): string[] {
   return ['live-reports', networkId];
