@@ -17,6 +17,32 @@ CREATE TABLE `streets` (
 	CONSTRAINT `streets_network_id_street_index_pk` PRIMARY KEY(`network_id`,`street_index`)
 );
 --> statement-breakpoint
+CREATE TABLE `alerts` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`network_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`departure_key` varchar(160) COLLATE utf8mb4_bin NOT NULL,
+	`walk_min` int NOT NULL,
+	`status` enum('scheduled','fired','cancelled','departed') NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	`stop_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`stop_name` text NOT NULL,
+	`line_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`line_short_name` text NOT NULL,
+	`line_mode` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`line_color` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`direction` text NOT NULL,
+	`scheduled_at` datetime(3) NOT NULL,
+	`expected_at` datetime(3) NOT NULL,
+	`delay_min` int NOT NULL,
+	`track` text,
+	`source` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`live_until` datetime(3),
+	CONSTRAINT `alerts_id` PRIMARY KEY(`id`),
+	CONSTRAINT `alerts_user_departure_unique` UNIQUE(`user_id`,`departure_key`)
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` varchar(64) COLLATE utf8mb4_bin NOT NULL,
 	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
@@ -233,6 +259,7 @@ CREATE TABLE `users` (
 	CONSTRAINT `users_display_name_unique` UNIQUE(`display_name`)
 );
 --> statement-breakpoint
+ALTER TABLE `alerts` ADD CONSTRAINT `alerts_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `badges` ADD CONSTRAINT `badges_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `monthly_winners` ADD CONSTRAINT `monthly_winners_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +273,7 @@ ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (
 ALTER TABLE `thanks` ADD CONSTRAINT `thanks_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `thanks` ADD CONSTRAINT `thanks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `users` ADD CONSTRAINT `users_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `alerts_expected_at` ON `alerts` (`expected_at`);--> statement-breakpoint
 CREATE INDEX `sessions_last_used` ON `sessions` (`last_used_at`);--> statement-breakpoint
 CREATE INDEX `monthly_winners_month` ON `monthly_winners` (`month`);--> statement-breakpoint
 CREATE INDEX `predictions_settled_at` ON `predictions` (`settled_at`);--> statement-breakpoint

@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 
 import { pollUntilAborted, type RecurringTask } from './common/polling.js';
 import type { AppContext } from './context.js';
+import { deletePastAlertsJob } from './modules/alerts/alert-retention.js';
 import { deleteExpiredCredentialsJob } from './modules/auth/credential-retention.js';
 import { refreshAirConditioningTask } from './modules/departures/air-conditioning.js';
 import { openPredictionsJob, settleGamesJob } from './modules/game/game-jobs.js';
@@ -27,6 +28,7 @@ export const JOBS: RecurringTask[] = [
   pollTransitFeedJob,
   deleteExpiredCredentialsJob,
   applyReportRetentionJob,
+  deletePastAlertsJob,
   settleGamesJob,
   openPredictionsJob,
 ];

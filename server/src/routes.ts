@@ -1,4 +1,5 @@
 import { createRouter } from './common/router.js';
+import { alertRoutes } from './modules/alerts/alert-routes.js';
 import { authRoutes } from './modules/auth/auth-routes.js';
 import { badgeRoutes } from './modules/badges/badge-routes.js';
 import { departureRoutes } from './modules/departures/departures-routes.js';
@@ -24,6 +25,7 @@ apiRoutes.route('/', lineRoutes);
 apiRoutes.route('/', stopRoutes);
 apiRoutes.route('/', locationRoutes);
 apiRoutes.route('/', departureRoutes);
+apiRoutes.route('/', alertRoutes);
 apiRoutes.route('/', trafficMessageRoutes);
 // Before reportRoutes, whose /reports/{id} also matches /reports/stream.
 apiRoutes.route('/', liveReportRoutes);

@@ -35,7 +35,7 @@ export const DepartureSchema = z
   .openapi('Departure');
 export type Departure = z.infer<typeof DepartureSchema>;
 
-const DepartureStatusSchema = z
+export const DepartureStatusSchema = z
   .object({
     source: z.enum(['realtime', 'scheduled', 'demo']),
     updatedAt: InstantSchema.describe(
