@@ -5,7 +5,7 @@ const BACKGROUND_COLOR = '#1a1b1e';
 const ACCENT_COLOR = '#d63b3b';
 
 const LOCATION_PERMISSION_TEXT =
-  'Pépin utilise votre position pour afficher les départs proches et placer vos signalements.';
+  'Pépin utilise votre position pour afficher les départs proches, placer vos signalements et garder vos alertes à jour quand l’écran est verrouillé.';
 
 // Source maps are uploaded only by builds that have a Sentry token.
 const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
@@ -24,7 +24,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'fr' },
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    infoPlist: { CFBundleDevelopmentRegion: 'fr', NSSupportsLiveActivities: true },
+    // Lets a leave-now notification through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APPLICATION_ID,
@@ -61,10 +64,14 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    'expo-background-task',
+    '@bacons/apple-targets',
     ...sentryPlugins,
   ],
 };

@@ -1,5 +1,10 @@
 import { Pressable, View } from 'react-native';
 
+import type { BillingService, BillingStatus } from '@/services/billing';
+import type {
+  LocalNotificationService,
+  NotificationPermission,
+} from '@/services/local-notifications';
 import type { LocationPermission, LocationService, Position } from '@/services/location';
 import type { MapService } from '@/services/map';
 import type { SecureStorage } from '@/services/secure-storage';
@@ -43,6 +48,34 @@ export function createFakeSecureStorage(): SecureStorage {
   };
 }
 
+export function createFakeNotifications(
+  permission: NotificationPermission = 'granted',
+): LocalNotificationService {
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => permission),
+    openSettings: jest.fn(async () => undefined),
+    canScheduleExactly: jest.fn(async () => true),
+    openExactAlarmSettings: jest.fn(async () => undefined),
+    present: jest.fn(async () => undefined),
+    schedule: jest.fn(async () => undefined),
+    listScheduledIds: jest.fn(async () => []),
+    cancel: jest.fn(async () => undefined),
+    cancelAll: jest.fn(async () => undefined),
+    onOpen: jest.fn(() => () => undefined),
+  };
+}
+
+export function createFakeBilling(overrides: Partial<BillingStatus> = {}): BillingService {
+  const status = { isPremium: false, isStoreAvailable: true, priceLabel: null, ...overrides };
+  return {
+    getStatus: jest.fn(async () => status),
+    purchase: jest.fn(async () => ({ ...status, isPremium: true })),
+    restore: jest.fn(async () => status),
+    onStatusChange: jest.fn(() => () => undefined),
+  };
+}
+
 export function createFakeServices(
   permission: LocationPermission,
   position: Position | null,
@@ -54,5 +87,12 @@ export function createFakeServices(
     secureStorage: createFakeSecureStorage(),
     fileSharing: { shareJson: jest.fn(async () => undefined) },
     crashReporter: { captureError: jest.fn() },
+    notifications: createFakeNotifications(),
+    lockScreen: { setDepartures: jest.fn(async () => undefined) },
+    locationSession: {
+      start: jest.fn(async () => undefined),
+      stop: jest.fn(async () => undefined),
+    },
+    billing: createFakeBilling(),
   };
 }

@@ -12,25 +12,16 @@ import { showToast } from '@/ui/toast-store';
 import { colors, radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+import { callDevRoute } from '../services/call-dev-route';
+import { useAlertScenarios } from './use-alert-scenarios';
 import { usePositionActions } from './use-position-actions';
 
-async function callDevRoute<Body>(url: string, body?: object): Promise<Body> {
-  const headers = { 'Content-Type': 'application/json' };
-  const response = await fetch(
-    url,
-    body && { method: 'POST', headers, body: JSON.stringify(body) },
-  );
-  if (!response.ok) {
-    throw new Error(`${url} returned ${response.status}`);
-  }
-  return (await response.json()) as Body;
-}
-
-/** A tab on the screen's edge that offers the test logins and a simulated position. */
+/** A tab on the screen's edge that offers test logins, a simulated position and alert scenarios. */
 export function DevPanel(): ReactElement {
   const { apiUrl } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const positionActions = usePositionActions();
+  const alertScenarios = useAlertScenarios();
   const logins = useQuery({
     queryKey: ['dev-logins', apiUrl],
     queryFn: () => callDevRoute<{ items: Pick<User, 'email'>[] }>(`${apiUrl}/dev/logins`),
@@ -67,6 +58,7 @@ export function DevPanel(): ReactElement {
         actions={[
           ...positionActions,
           ...loginActions,
+          ...alertScenarios,
           { label: 'Sign out', icon: 'logout', onPress: endSession },
         ]}
       />

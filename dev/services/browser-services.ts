@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 
 import type { FileSharingService } from '@/services/file-sharing';
+import type { LockScreenService } from '@/services/lock-screen';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 import { setLanguage } from '@/stores/preferences-store';
@@ -8,12 +9,15 @@ import { setLanguage } from '@/stores/preferences-store';
 import { browserMap } from '../map/browser-map';
 import { getDevApiUrl } from './api-url';
 import { browserLocation } from './browser-location';
+import { createBrowserNotifications } from './browser-notifications';
 import {
   API_URL_KEY,
   LANGUAGE_EVENT_PREFIX,
+  LOCK_SCREEN_KEY,
   PANEL_HIDDEN_KEY,
   SECURE_STORAGE_PREFIX,
 } from './browser-settings';
+import { createFakeBilling } from './fake-billing';
 
 // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -44,13 +48,27 @@ const browserFileSharing: FileSharingService = {
   },
 };
 
+const browserLockScreen: LockScreenService = {
+  setDepartures(departures) {
+    localStorage.setItem(LOCK_SCREEN_KEY, JSON.stringify(departures));
+    return Promise.resolve();
+  },
+};
+
+const apiUrl = localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(window.location.hostname);
+
 export const isPanelVisible = localStorage.getItem(PANEL_HIDDEN_KEY) === null;
 
 export const services: Services = {
-  apiUrl: localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(window.location.hostname),
+  apiUrl,
   map: browserMap,
   location: browserLocation,
   secureStorage: browserSecureStorage,
   fileSharing: browserFileSharing,
   crashReporter: { captureError: (error) => console.error(error) },
+  notifications: createBrowserNotifications(),
+  lockScreen: browserLockScreen,
+  // A page keeps running without a location session.
+  locationSession: { start: () => Promise.resolve(), stop: () => Promise.resolve() },
+  billing: createFakeBilling(apiUrl),
 };

@@ -1,14 +1,20 @@
 import Constants from 'expo-constants';
 
+import { registerBackgroundWork } from '@/background-work';
 import { createDeviceServices } from '@/services/device-services';
 import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from './api-url';
+import { createFakeBilling } from './fake-billing';
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+const apiUrl = getDevApiUrl(metroUrl.hostname);
 
 export const isPanelVisible = true;
 
-export const services: Services = {
-  ...createDeviceServices({ apiUrl: getDevApiUrl(metroUrl.hostname) }),
-};
+export const services: Services = createDeviceServices({
+  apiUrl,
+  billing: createFakeBilling(apiUrl),
+});
+
+registerBackgroundWork(services);

@@ -1,6 +1,10 @@
+import type { BillingService } from './billing';
 import { createSentryCrashReporter } from './crash-reporter';
 import { deviceFileSharing } from './file-sharing';
+import { createDeviceNotifications } from './local-notifications';
 import { deviceLocation } from './location';
+import { deviceLocationSession } from './location-session';
+import { deviceLockScreen } from './lock-screen';
 import { googleMap } from './map';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
@@ -8,9 +12,10 @@ import type { Services } from './services';
 interface DeviceSettings {
   apiUrl: string;
   sentryDsn?: string;
+  billing: BillingService;
 }
 
-export function createDeviceServices({ apiUrl, sentryDsn }: DeviceSettings): Services {
+export function createDeviceServices({ apiUrl, sentryDsn, billing }: DeviceSettings): Services {
   return {
     apiUrl,
     map: googleMap,
@@ -18,5 +23,9 @@ export function createDeviceServices({ apiUrl, sentryDsn }: DeviceSettings): Ser
     secureStorage: deviceSecureStorage,
     fileSharing: deviceFileSharing,
     crashReporter: createSentryCrashReporter(sentryDsn),
+    notifications: createDeviceNotifications(),
+    lockScreen: deviceLockScreen,
+    locationSession: deviceLocationSession,
+    billing,
   };
 }

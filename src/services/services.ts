@@ -1,6 +1,10 @@
+import type { BillingService } from './billing';
 import type { CrashReporter } from './crash-reporter';
 import type { FileSharingService } from './file-sharing';
+import type { LocalNotificationService } from './local-notifications';
 import type { LocationService } from './location';
+import type { LocationSessionService } from './location-session';
+import type { LockScreenService } from './lock-screen';
 import type { MapService } from './map';
 import type { SecureStorage } from './secure-storage';
 
@@ -12,4 +16,8 @@ export interface Services {
   secureStorage: SecureStorage;
   fileSharing: FileSharingService;
   crashReporter: CrashReporter;
+  notifications: LocalNotificationService;
+  lockScreen: LockScreenService;
+  locationSession: LocationSessionService;
+  billing: BillingService;
 }

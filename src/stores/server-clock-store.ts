@@ -21,6 +21,11 @@ export function toServerTime(deviceTimestampMs: number): Date {
   return new Date(deviceTimestampMs + useServerClockStore.getState().offsetMs);
 }
 
+/** Converts an ISO instant of the server for the OS, which counts on the device's clock. */
+export function toDeviceTimestampMs(isoInstant: string): number {
+  return Date.parse(isoInstant) - useServerClockStore.getState().offsetMs;
+}
+
 export function getServerNow(): Date {
   return toServerTime(Date.now());
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AlertWatcher } from '@/components/alerts/alert-watcher';
 import { LiveReportsWatcher } from './live-reports-watcher';
 import { PositionWatcher } from './position-watcher';
 import { SessionWatcher } from './session-watcher';
@@ -11,6 +12,7 @@ export function BackgroundWatchers(): ReactElement {
       <SessionWatcher />
       <PositionWatcher />
       <LiveReportsWatcher />
+      <AlertWatcher />
     </>
   );
 }

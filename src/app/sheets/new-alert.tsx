@@ -1,0 +1,1 @@
+export { NewAlertSheet as default } from '@/components/alerts/new-alert-sheet';
