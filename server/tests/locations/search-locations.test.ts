@@ -86,6 +86,8 @@ describe('stops', () => {
     ['swapped letters', 'chtaelet', 'Châtelet'],
     ['a typo in an unfinished word', 'monpar', 'Montparnasse Bienvenüe'],
     ['a missing space', 'stlazare', 'Gare Saint-Lazare'],
+    ['a letter for a space', 'portexdoree', 'Porte Dorée'],
+    ['a typo in a short word', "gare ed l'est", "Gare de l'Est"],
     ['an extra space', 'mont parnasse', 'Montparnasse Bienvenüe'],
   ])('tolerates %s', async (_typo, query, expectedName) => {
     expect((await searchLocations(query))[0].name).toBe(expectedName);

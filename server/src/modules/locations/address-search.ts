@@ -1,5 +1,5 @@
 import { buildNameIndex, type NameIndex } from './name-index.js';
-import { type Match, searchNames, selectBestMatches } from './name-search.js';
+import { type Match, type NameQuery, searchNames, selectBestMatches } from './name-search.js';
 import { findHouseNumber, formatSuffix, type HouseNumber, type Street } from './street.js';
 
 const MAX_ADDRESS_COUNT = 5;
@@ -39,13 +39,15 @@ export function buildAddressIndex(streets: Street[]): Promise<AddressIndex> {
 }
 
 /** Finds streets and house numbers. A number that the street lacks yields the street itself. */
-export function searchAddresses(index: AddressIndex, terms: string[]): Match<Address>[] {
-  const streetMatches = searchNames(index, terms).map(({ item, score }) => ({
-    item: { street: item },
-    score,
-  }));
+export function searchAddresses(index: AddressIndex, query: NameQuery): Match<Address>[] {
+  const streetMatches = selectBestMatches(searchNames(index, query), MAX_ADDRESS_COUNT).map(
+    ({ item, score }) => ({
+      item: { street: item },
+      score,
+    }),
+  );
   const matchedStreets = new Set(streetMatches.map(({ item }) => item.street));
-  const numberMatches = searchHouseNumbers(index, terms).filter(
+  const numberMatches = searchHouseNumbers(index, query).filter(
     ({ item }) => !matchedStreets.has(item.street),
   );
   return selectBestMatches([...streetMatches, ...numberMatches], MAX_ADDRESS_COUNT).map(
@@ -53,12 +55,12 @@ export function searchAddresses(index: AddressIndex, terms: string[]): Match<Add
   );
 }
 
-function searchHouseNumbers(index: AddressIndex, terms: string[]): Match<StreetMatch>[] {
-  const query = terms.join(' ');
-  const parts = HOUSE_NUMBER_QUERIES.map((pattern) => pattern.exec(query)?.groups).find(Boolean);
+function searchHouseNumbers(index: AddressIndex, query: NameQuery): Match<StreetMatch>[] {
+  const text = query.terms.join(' ');
+  const parts = HOUSE_NUMBER_QUERIES.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
   if (parts?.street === undefined) return [];
   const number = Number(parts.number);
-  const streetMatches = searchNames(index, parts.street.split(' '));
+  const streetMatches = searchNames(index, { ...query, terms: parts.street.split(' ') });
 
   return selectBestMatches(streetMatches, MAX_NUMBER_LOOKUP_COUNT).map(
     ({ item: street, score }) => {

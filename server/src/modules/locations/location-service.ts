@@ -3,10 +3,10 @@ import type { CoreContext } from '../../context.js';
 import { NETWORK_IDS, NETWORKS } from '../networks/network-registry.js';
 import { cacheByTimetable } from '../timetables/cache-by-timetable.js';
 import { getStationLines } from '../timetables/timetable-queries.js';
-import { searchAddresses } from './address-search.js';
+import { type AddressIndex, searchAddresses } from './address-search.js';
 import { buildLineEntries, searchLines } from './line-search.js';
 import type { Location, LocationQuery } from './location-schemas.js';
-import { type Match, selectBestMatches } from './name-search.js';
+import { type Match, type NameQuery, selectBestMatches } from './name-search.js';
 import { splitTerms } from './search-terms.js';
 import { buildStopIndex, findLandmarkName, searchStops, type StopIndex } from './stop-search.js';
 
@@ -51,19 +51,31 @@ export async function searchLocations(
   }));
   if (terms.join('').length < MIN_NAME_QUERY_LENGTH) return lineLocations;
 
-  const matches: Match<Location>[] = isRequested('stop') ? matchStops(stopIndex, terms, query) : [];
-  if (addressIndex && isRequested('address')) {
-    for (const { item, score } of searchAddresses(addressIndex, terms)) {
-      matches.push({ item: { kind: 'address', ...item }, score });
-    }
-  }
+  const matchNames = (nameQuery: NameQuery): Match<Location>[] => [
+    ...(isRequested('stop') ? matchStops(stopIndex, nameQuery, query) : []),
+    ...(isRequested('address') && addressIndex ? matchAddresses(addressIndex, nameQuery) : []),
+  ];
+  const exactMatches = matchNames({ terms, isCorrected: false });
+  const hasResults = exactMatches.length + lines.length > 0;
+  const matches = hasResults ? exactMatches : matchNames({ terms, isCorrected: true });
   return [...lineLocations, ...selectBestMatches(matches, Infinity).map(({ item }) => item)];
 }
 
-function matchStops(index: StopIndex, terms: string[], query: LocationQuery): Match<Location>[] {
+function matchAddresses(index: AddressIndex, nameQuery: NameQuery): Match<Location>[] {
+  return searchAddresses(index, nameQuery).map(({ item, score }) => ({
+    item: { kind: 'address', ...item },
+    score,
+  }));
+}
+
+function matchStops(
+  index: StopIndex,
+  nameQuery: NameQuery,
+  query: LocationQuery,
+): Match<Location>[] {
   const { center } = NETWORKS[query.network];
   const origin = { lat: query.lat ?? center.lat, lng: query.lng ?? center.lng };
-  return searchStops(index, terms, origin).map(({ item: station, score }) => ({
+  return searchStops(index, nameQuery, origin).map(({ item: station, score }) => ({
     item: {
       kind: 'stop',
       id: station.id,

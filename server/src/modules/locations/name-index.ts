@@ -3,6 +3,8 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { expandAbbreviation, isStopWord, splitTerms } from './search-terms.js';
 
 const ENTRIES_PER_BATCH = 250;
+/** Scoring keeps one bit per term in a 32-bit integer. */
+const MAX_NAME_TERM_COUNT = 30;
 
 export interface NameDocument {
   name: string;
@@ -15,8 +17,8 @@ export interface NameDocument {
 export interface NameEntry<Item> {
   item: Item;
   nameTerms: string[];
-  /** `nameTerms` without stop words. */
-  keyTerms: string[];
+  /** The positions in `nameTerms` that do not hold a stop word. */
+  keyPositions: number[];
   contextTerms: string[];
   importance: number;
 }
@@ -41,11 +43,11 @@ export async function buildNameIndex<Item>(
 }
 
 function createEntry<Item>(item: Item, document: NameDocument): NameEntry<Item> {
-  const nameTerms = splitTerms(document.name).map(expandAbbreviation);
+  const nameTerms = splitTerms(document.name).slice(0, MAX_NAME_TERM_COUNT).map(expandAbbreviation);
   return {
     item,
     nameTerms,
-    keyTerms: nameTerms.filter((term) => !isStopWord(term)),
+    keyPositions: nameTerms.flatMap((term, position) => (isStopWord(term) ? [] : position)),
     contextTerms: splitTerms(document.context).map(expandAbbreviation),
     importance: document.importance,
   };

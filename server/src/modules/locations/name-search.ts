@@ -1,48 +1,60 @@
 import type { NameEntry, NameIndex } from './name-index.js';
+import { type QueryTerm, scoreEntry } from './score-entry.js';
 import { expandAbbreviation, isStopWord, listSingleEdits } from './search-terms.js';
 
 const MIN_TYPO_TERM_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 const MAX_TYPO_TERM_LENGTH = 24;
+/** A mistyped word this short cannot be recognised, so a corrected query may leave it out. */
+const MAX_OMISSIBLE_TERM_LENGTH = 3;
 const MAX_SPACING_VARIANTS = 6;
+const MIN_SPLIT_TERM_LENGTH = 6;
+const SPACING_PENALTY = 0.5;
 
 const SIMILARITY = { exact: 1, prefix: 0.75, typo: 0.4, typoPrefix: 0.25 };
 /** Added to `SIMILARITY.prefix`, in proportion to the share of the word that was typed. */
 const PREFIX_COMPLETION_WEIGHT = 0.15;
-const STOP_WORD_WEIGHT = 0.25;
-const CONTEXT_FACTOR = 0.8;
-const COVERAGE_WEIGHT = 0.3;
-const FIRST_TERM_BONUS = 0.1;
 
 export interface Match<Item> {
   item: Item;
   score: number;
 }
 
-interface QueryTerm {
-  /** The indexed terms that this query term can stand for, with a similarity from 0 to 1. */
-  similarities: Map<string, number>;
-  isRequired: boolean;
+export interface NameQuery {
+  terms: string[];
+  /** Tolerates one typo in each term, or one missing or extra space in the query. */
+  isCorrected: boolean;
 }
 
 /**
  * Returns the items whose name holds every term but the stop words, in no order. A term matches
- * whole, as a prefix or as an abbreviation. If nothing matches, each term may have one typo, or
- * the query one missing or extra space.
+ * whole, as a prefix or as an abbreviation.
  */
-export function searchNames<Item>(index: NameIndex<Item>, terms: string[]): Match<Item>[] {
-  const matches = findMatches(index, terms, false);
-  if (matches.length > 0) return matches;
-  const spacingVariants = listSpacingVariants(index, terms).slice(0, MAX_SPACING_VARIANTS);
-  const correctedMatches = [
-    ...findMatches(index, terms, true),
-    ...spacingVariants.flatMap((variant) => findMatches(index, variant, false)),
-  ];
-  return [...new Map(correctedMatches.map((match) => [match.item, match])).values()];
+export function searchNames<Item>(
+  index: NameIndex<Item>,
+  { terms, isCorrected }: NameQuery,
+): Match<Item>[] {
+  if (!isCorrected) return findMatches(index, terms, false);
+  const respacedMatches = listSpacingVariants(index, terms)
+    .slice(0, MAX_SPACING_VARIANTS)
+    .flatMap((variant) => findMatches(index, variant, false))
+    .map(({ item, score }) => ({ item, score: score - SPACING_PENALTY }));
+  const bestMatches = new Map<Item, Match<Item>>();
+  for (const match of [...findMatches(index, terms, true), ...respacedMatches]) {
+    if (match.score > (bestMatches.get(match.item)?.score ?? 0)) bestMatches.set(match.item, match);
+  }
+  return [...bestMatches.values()];
 }
 
+/** Returns the `limit` best matches in order, without sorting the thousands of a short prefix. */
 export function selectBestMatches<Item>(matches: Match<Item>[], limit: number): Match<Item>[] {
-  return matches.sort((first, second) => second.score - first.score).slice(0, limit);
+  const bestMatches: Match<Item>[] = [];
+  for (const match of matches) {
+    if (bestMatches.length === limit && match.score <= bestMatches[limit - 1].score) continue;
+    bestMatches.push(match);
+    bestMatches.sort((first, second) => second.score - first.score).splice(limit);
+  }
+  return bestMatches;
 }
 
 function findMatches<Item>(
@@ -52,11 +64,15 @@ function findMatches<Item>(
 ): Match<Item>[] {
   const hasOnlyStopWords = terms.every(isStopWord);
   const queryTerms = terms.map((term, position): QueryTerm => {
-    const isRequired = hasOnlyStopWords || !isStopWord(term);
+    const isLast = position === terms.length - 1;
+    const isFiller = !hasOnlyStopWords && isStopWord(term);
+    const isOmissible =
+      allowsTypo && !isLast && !isNumber(term) && term.length <= MAX_OMISSIBLE_TERM_LENGTH;
+    const isRequired = !isFiller && !isOmissible;
     // A final stop word may start a longer word ("gare de" precedes "gare denfert"), and a final
     // number a postcode. Elsewhere they match only themselves.
-    const canBePrefix = position === terms.length - 1 && !/^\d{1,2}$/.test(term);
-    const isLiteral = (!isRequired || isNumber(term)) && !canBePrefix;
+    const canBePrefix = isLast && !/^\d{1,2}$/.test(term);
+    const isLiteral = (isFiller || isNumber(term)) && !canBePrefix;
     const similarities = isLiteral ? new Map<string, number>() : matchTerm(index, term, allowsTypo);
     return {
       similarities: similarities.set(expandAbbreviation(term), SIMILARITY.exact),
@@ -118,48 +134,11 @@ function findCandidates<Item>(
       return { entryLists, entryCount };
     })
     .sort((first, second) => first.entryCount - second.entryCount);
-  return new Set(rarestTerm?.entryLists.flat());
-}
-
-/** Returns 0 when the entry does not match. */
-function scoreEntry<Item>(entry: NameEntry<Item>, queryTerms: QueryTerm[]): number {
-  const matchedTerms: string[] = [];
-  let similaritySum = 0;
-  let weightSum = 0;
-  for (const { similarities, isRequired } of queryTerms) {
-    // Each name term answers one query term, so that "saint s" needs a second word in S.
-    const remainingTerms = entry.nameTerms.filter(
-      (term, position) => !matchedTerms.includes(term) || entry.nameTerms.indexOf(term) < position,
-    );
-    const nameMatch = findMostSimilar(remainingTerms, similarities);
-    const contextMatch = findMostSimilar(entry.contextTerms, similarities);
-    const similarity = Math.max(nameMatch.similarity, contextMatch.similarity * CONTEXT_FACTOR);
-    if (similarity === 0 && isRequired) return 0;
-    if (similarity > 0 && similarity === nameMatch.similarity) matchedTerms.push(nameMatch.term);
-    const weight = isRequired ? 1 : STOP_WORD_WEIGHT;
-    similaritySum += similarity * weight;
-    weightSum += weight;
+  const candidates = new Set<NameEntry<Item>>();
+  for (const entries of rarestTerm?.entryLists ?? []) {
+    for (const entry of entries) candidates.add(entry);
   }
-  if (matchedTerms.length === 0) return 0;
-
-  const matchedKeyTermCount = entry.keyTerms.filter((term) => matchedTerms.includes(term)).length;
-  const coverage = matchedKeyTermCount / Math.max(entry.keyTerms.length, 1);
-  const startsAlike = [entry.nameTerms[0], entry.keyTerms[0]].includes(matchedTerms[0]);
-  return (
-    similaritySum / weightSum + COVERAGE_WEIGHT * coverage + (startsAlike ? FIRST_TERM_BONUS : 0)
-  );
-}
-
-function findMostSimilar(
-  terms: string[],
-  similarities: Map<string, number>,
-): { term: string; similarity: number } {
-  let best = { term: '', similarity: 0 };
-  for (const term of terms) {
-    const similarity = similarities.get(term) ?? 0;
-    if (similarity > best.similarity) best = { term, similarity };
-  }
-  return best;
+  return candidates;
 }
 
 /** Returns the queries that one space more or one space less turns into indexed words. */
@@ -172,11 +151,15 @@ function listSpacingVariants<Item>(index: NameIndex<Item>, terms: string[]): str
     if (nextTerm !== undefined && isIndexed(term + nextTerm)) {
       variants.push([...previousTerms, term + nextTerm, ...laterTerms]);
     }
+    if (term.length < MIN_SPLIT_TERM_LENGTH) continue;
     for (let length = 1; length < term.length; length++) {
-      const halves = [term.slice(0, length), term.slice(length)];
-      if (halves.every(isIndexed)) {
-        variants.push([...previousTerms, ...halves, ...terms.slice(position + 1)]);
-      }
+      // The space is either missing, or replaced by the character at `length`.
+      const splits = [length, length + 1].map((start) => [
+        term.slice(0, length),
+        term.slice(start),
+      ]);
+      const halves = splits.find((split) => split.every(isIndexed));
+      if (halves) variants.push([...previousTerms, ...halves, ...terms.slice(position + 1)]);
     }
   }
   return variants;

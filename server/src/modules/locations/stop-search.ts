@@ -4,7 +4,7 @@ import { computeDistanceM, type Point } from '../../common/geo.js';
 import { getStationLines } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
 import { buildNameIndex, type NameDocument, type NameIndex } from './name-index.js';
-import { type Match, searchNames, selectBestMatches } from './name-search.js';
+import { type Match, type NameQuery, searchNames, selectBestMatches } from './name-search.js';
 import { splitTerms } from './search-terms.js';
 
 const MAX_STOP_COUNT = 8;
@@ -55,8 +55,8 @@ function describeStation(timetable: Timetable, station: Station): NameDocument {
 }
 
 /** Among similar names, stations rank above bus stops, then stops close to `origin` first. */
-export function searchStops(index: StopIndex, terms: string[], origin: Point): Match<Station>[] {
-  const matches = searchNames(index.names, terms).map(({ item, score }) => {
+export function searchStops(index: StopIndex, query: NameQuery, origin: Point): Match<Station>[] {
+  const matches = searchNames(index.names, query).map(({ item, score }) => {
     const distanceM = computeDistanceM(origin, item);
     const proximityBonus = MAX_PROXIMITY_BONUS / (1 + distanceM / PROXIMITY_HALF_DISTANCE_M);
     return { item, score: score + proximityBonus };
