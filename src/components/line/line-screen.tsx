@@ -14,6 +14,7 @@ import { LineBadge } from '@/ui/line-badge';
 import { Page } from '@/ui/page';
 
 import { useLineStrings } from './line.i18n';
+import { MessagesSection } from './messages-section';
 import { ReportsSection } from './reports-section';
 import { StopsSection } from './stops-section';
 
@@ -70,6 +71,7 @@ export function LineScreen(): ReactElement {
         />
       ) : (
         <>
+          <MessagesSection lineId={lineId} />
           <ReportsSection lineId={lineId} />
         </>
       )}

@@ -20,7 +20,7 @@ interface RecentLocations {
   clearRecentLocations: () => void;
 }
 
-const useRecentLocationsStore = create<RecentLocationsState>()(
+export const useRecentLocationsStore = create<RecentLocationsState>()(
   persist(() => ({ locationsByNetwork: {} }), {
     name: 'pepin-recent-locations',
     storage: createJSONStorage(() => AsyncStorage),
