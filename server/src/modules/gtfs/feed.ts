@@ -1,12 +1,10 @@
 import type { Mode, Network } from '../networks/network-registry.js';
 import type { Service } from '../timetables/timetable.js';
-import type { ImportSummary } from './import-summary.js';
 import type { CsvSource } from './read-csv.js';
 
 /** What the readers of one zip share. GTFS ids are scoped to their zip. */
 export interface FeedSource extends CsvSource {
   network: Network;
-  summary: ImportSummary;
 }
 
 export interface FeedStop {
@@ -43,6 +41,8 @@ export interface FeedTrip {
   directionId: number;
   headsign: string;
   shapeId: string;
+  /** The end of the trip's list in the `StopTimeBuffer`. */
+  lastRowIndex: number;
 }
 
 export interface FeedCall {
@@ -56,9 +56,9 @@ export interface FeedCall {
 
 /** Times relative to a trip's first departure, by call position. */
 export interface FeedProfile {
-  arrivalOffsetsSec: number[];
-  departureOffsetsSec: number[];
-  stopSequences: number[];
+  arrivalOffsetsSec: Int32Array;
+  departureOffsetsSec: Int32Array;
+  stopSequences: Int32Array;
 }
 
 export interface FeedPattern {

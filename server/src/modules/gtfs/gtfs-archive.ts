@@ -1,12 +1,14 @@
 import path from 'node:path';
-import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { pipeline } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
+
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
 
 import { GtfsError } from './gtfs-error.js';
 
-export const MAX_UNZIPPED_BYTES = 4_000_000_000;
+const MAX_UNZIPPED_BYTES = 4_000_000_000;
 const MAX_ENTRY_COUNT = 1000;
+const INFLATE_CHUNK_BYTES = 128 * 1024;
 const ZIP_OPTIONS = { lazyEntries: true, autoClose: false };
 
 /** A zip's path or its content. */
@@ -16,7 +18,7 @@ export interface GtfsArchive {
   name: string;
   /** Returns the unzipped size, or undefined if the zip has no such file. */
   getFileSize: (fileName: string) => number | undefined;
-  openFile: (fileName: string) => Promise<Readable>;
+  readFile: (fileName: string) => AsyncIterable<Buffer>;
   close: () => void;
 }
 
@@ -25,14 +27,13 @@ export async function openGtfsArchive(source: ZipSource): Promise<GtfsArchive> {
   const zipFile = await openZipFile(source, name);
   try {
     const entries = indexFeedEntries(await listEntries(zipFile, name), name);
-    const openReadStream = promisify<Entry, Readable>(zipFile.openReadStream.bind(zipFile));
     return {
       name,
       getFileSize: (fileName) => entries.get(fileName)?.uncompressedSize,
-      openFile: (fileName) => {
+      readFile: (fileName) => {
         const entry = entries.get(fileName);
         if (!entry) throw new GtfsError(`${name} has no ${fileName}`);
-        return openReadStream(entry);
+        return readEntry(zipFile, entry);
       },
       close: () => zipFile.close(),
     };
@@ -50,34 +51,55 @@ function createZipError(name: string, cause: unknown): GtfsError {
 async function openZipFile(source: ZipSource, name: string): Promise<ZipFile> {
   try {
     return typeof source === 'string'
-      ? await promisify<string, Options, ZipFile>(yauzl.open)(source, ZIP_OPTIONS)
-      : await promisify<Buffer, Options, ZipFile>(yauzl.fromBuffer)(source, ZIP_OPTIONS);
+      ? await yauzl.openPromise(source, ZIP_OPTIONS)
+      : await yauzl.fromBufferPromise(source, ZIP_OPTIONS);
   } catch (error) {
     throw createZipError(name, error);
   }
 }
 
-function listEntries(zipFile: ZipFile, name: string): Promise<Entry[]> {
+async function listEntries(zipFile: ZipFile, name: string): Promise<Entry[]> {
   if (zipFile.entryCount > MAX_ENTRY_COUNT) {
     throw new GtfsError(
       `${name} has ${zipFile.entryCount} entries; the maximum is ${MAX_ENTRY_COUNT}`,
     );
   }
-  return new Promise((resolve, reject) => {
-    const entries: Entry[] = [];
-    zipFile.on('entry', (entry: Entry) => {
-      entries.push(entry);
-      zipFile.readEntry();
-    });
-    zipFile.on('end', () => resolve(entries));
-    zipFile.on('error', (error) => reject(createZipError(name, error)));
-    zipFile.readEntry();
-  });
+  const entries: Entry[] = [];
+  try {
+    for await (const entry of zipFile.eachEntry()) entries.push(entry);
+  } catch (error) {
+    throw createZipError(name, error);
+  }
+  return entries;
+}
+
+/** yauzl's own decoding inflates in 16 KB chunks, which is slower, and verifies no checksum. */
+async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+  if (!entry.canDecodeFileData()) {
+    throw new Error('the entry is encrypted, or compressed with a method other than deflate');
+  }
+  const rawBytes = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+  // pipeline destroys the last stream with any error, so the loop below receives it.
+  const chunks: AsyncIterable<Buffer> = entry.isCompressed()
+    ? pipeline(rawBytes, createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES }), () => undefined)
+    : rawBytes;
+
+  let byteCount = 0;
+  let checksum = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > entry.uncompressedSize) {
+      throw new Error(`the entry exceeds its declared size of ${entry.uncompressedSize} bytes`);
+    }
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error('the CRC-32 does not match; the zip is corrupt');
 }
 
 /** Indexes by base name the entries beside `stops.txt`, which may lie inside a directory. */
 function indexFeedEntries(entries: Entry[], name: string): Map<string, Entry> {
-  // yauzl fails a stream that outgrows its declared size, so the declared sizes can be trusted.
+  // readEntry refuses an entry that exceeds its declared size, so this sum is an upper bound.
   const unzippedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (unzippedBytes > MAX_UNZIPPED_BYTES) {
     throw new GtfsError(

@@ -61,7 +61,7 @@ function createOffsetLookup<Item>(
   return (item) => offsets.get(item) ?? -1;
 }
 
-function concatenate(arrays: number[][]): Int32Array {
+function concatenate(arrays: Int32Array[]): Int32Array {
   const result = new Int32Array(arrays.reduce((sum, array) => sum + array.length, 0));
   let offset = 0;
   for (const array of arrays) {

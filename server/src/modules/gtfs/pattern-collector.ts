@@ -2,14 +2,16 @@ import type { FeedCall, FeedPattern, FeedProfile, FeedTrip } from './feed.js';
 import { GtfsError } from './gtfs-error.js';
 import { cleanName } from './parse-fields.js';
 import type { Frequency } from './read-trips.js';
+import { SequenceMap } from './sequence-map.js';
 
 const MAX_TRIP_COUNT = 3_000_000;
 const MISSION_CODE_PATTERN = /^[A-Z]{4}\d{0,2}$/;
 
 /** Groups the trips of one zip into stop patterns, and shares their time profiles. */
 export class PatternCollector {
-  private readonly patternsByKey = new Map<string, FeedPattern>();
-  private readonly profilesByKey = new Map<string, FeedProfile>();
+  private readonly patterns: FeedPattern[] = [];
+  private readonly patternsByLabel = new Map<string, SequenceMap<FeedPattern>>();
+  private readonly profiles = new SequenceMap<FeedProfile>();
   private tripCount = 0;
 
   addTrip(trip: FeedTrip, calls: FeedCall[], frequencies: Frequency[] | undefined): void {
@@ -29,7 +31,7 @@ export class PatternCollector {
   }
 
   listPatterns(): FeedPattern[] {
-    return [...this.patternsByKey.values()];
+    return this.patterns;
   }
 
   private getOrCreatePattern(trip: FeedTrip, calls: FeedCall[]): FeedPattern {
@@ -38,25 +40,28 @@ export class PatternCollector {
     const callKeys = calls.map(
       (call) => call.stop.index * 4 + Number(call.canBoard) * 2 + Number(call.canAlight),
     );
-    const key = JSON.stringify([route.gtfsId, directionId, direction, missionCode, callKeys]);
-    let pattern = this.patternsByKey.get(key);
-    if (!pattern) {
-      pattern = { route, directionId, direction, missionCode, shapeId, calls, trips: [] };
-      this.patternsByKey.set(key, pattern);
-    }
-    return pattern;
+    const label = JSON.stringify([route.gtfsId, directionId, direction, missionCode]);
+    const patternsByCalls = this.patternsByLabel.get(label) ?? new SequenceMap<FeedPattern>();
+    this.patternsByLabel.set(label, patternsByCalls);
+    return patternsByCalls.getOrCreate(callKeys, () => {
+      const pattern = { route, directionId, direction, missionCode, shapeId, calls, trips: [] };
+      this.patterns.push(pattern);
+      return pattern;
+    });
   }
 
-  private getOrCreateProfile(calls: FeedCall[], firstDepartureSec: number): FeedProfile {
-    const profile = {
-      arrivalOffsetsSec: calls.map((call) => call.arrivalSec - firstDepartureSec),
-      departureOffsetsSec: calls.map((call) => call.departureSec - firstDepartureSec),
-      stopSequences: calls.map((call) => call.stopSequence),
-    };
-    const key = JSON.stringify(Object.values(profile));
-    const sharedProfile = this.profilesByKey.get(key);
-    if (!sharedProfile) this.profilesByKey.set(key, profile);
-    return sharedProfile ?? profile;
+  private getOrCreateProfile(calls: FeedCall[], startSec: number): FeedProfile {
+    const key = calls
+      .map((call) => call.arrivalSec - startSec)
+      .concat(
+        calls.map((call) => call.departureSec - startSec),
+        calls.map((call) => call.stopSequence),
+      );
+    return this.profiles.getOrCreate(key, (storedKey) => ({
+      arrivalOffsetsSec: storedKey.subarray(0, calls.length),
+      departureOffsetsSec: storedKey.subarray(calls.length, 2 * calls.length),
+      stopSequences: storedKey.subarray(2 * calls.length),
+    }));
   }
 }
 

@@ -1,16 +1,12 @@
-import { Readable } from 'node:stream';
-import Papa from 'papaparse';
-
+import {
+  type GetField,
+  parseCsvStream,
+  readFieldsByName,
+  type RowHandlerFactory,
+} from '../../common/csv-stream.js';
 import type { GtfsArchive } from './gtfs-archive.js';
 import { GtfsError } from './gtfs-error.js';
-
-const MAX_ROW_BYTES = 1_000_000;
-const DELIMITERS = { comma: ',', semicolon: ';' };
-
-interface CsvFormat {
-  separator: keyof typeof DELIMITERS;
-  requiredColumns: string[];
-}
+import type { ImportSummary } from './import-summary.js';
 
 export interface ImportProgress {
   zipName: string;
@@ -21,111 +17,40 @@ export interface ImportProgress {
 
 export interface CsvSource {
   archive: GtfsArchive;
+  summary: ImportSummary;
   onProgress?: (progress: ImportProgress) => void;
 }
 
-/** Returns the trimmed value of a column in the current row, or '' if the row lacks it. */
-export type GetField = (column: string) => string;
-
 /** Streams the rows of one file to `onRow`. An absent or empty file has no rows. */
-export async function readCsv(
-  { archive, onProgress }: CsvSource,
+export function readCsv(
+  source: CsvSource,
   fileName: string,
   requiredColumns: string[],
   onRow: (getField: GetField) => void,
 ): Promise<void> {
+  return readCsvRows(source, fileName, requiredColumns, readFieldsByName(onRow));
+}
+
+/** Like `readCsv`, with fields read by index, for large files. */
+export async function readCsvRows(
+  { archive, summary, onProgress }: CsvSource,
+  fileName: string,
+  requiredColumns: string[],
+  createRowHandler: RowHandlerFactory,
+): Promise<void> {
   const totalBytes = archive.getFileSize(fileName);
   if (!totalBytes) return;
+  const location = `${fileName} in ${archive.name}`;
   try {
-    await readCsvStream(
-      await archive.openFile(fileName),
+    const { isValidUtf8 } = await parseCsvStream(
+      archive.readFile(fileName),
       { separator: 'comma', requiredColumns },
       (readBytes) => onProgress?.({ zipName: archive.name, fileName, readBytes, totalBytes }),
-      onRow,
+      createRowHandler,
     );
+    if (!isValidUtf8) summary.warnings.push(`${location} is not valid UTF-8; accents may be lost`);
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
-    throw new GtfsError(`Cannot read ${fileName} in ${archive.name}: ${reason}`, { cause: error });
-  }
-}
-
-function createRowHandler(
-  format: CsvFormat,
-  onRow: (getField: GetField) => void,
-): (row: string[]) => void {
-  let columnIndexes: Map<string, number> | undefined;
-  let currentRow: string[] = [];
-  const getField: GetField = (column) => {
-    const index = columnIndexes?.get(column);
-    return index === undefined ? '' : (currentRow[index]?.trim() ?? '');
-  };
-
-  return (row) => {
-    if (row.every(isBlank)) return;
-    currentRow = row;
-    if (columnIndexes) onRow(getField);
-    else columnIndexes = indexColumns(row, format);
-  };
-}
-
-function isBlank(field: string): boolean {
-  return field.trim() === '';
-}
-
-function indexColumns(
-  header: string[],
-  { separator, requiredColumns }: CsvFormat,
-): Map<string, number> {
-  const columnIndexes = new Map(header.map((name, index) => [name.trim().toLowerCase(), index]));
-  const missingColumns = requiredColumns.filter((column) => !columnIndexes.has(column));
-  if (missingColumns.length > 0) {
-    throw new Error(
-      `the first row must be a ${separator}-separated header with ${missingColumns.join(', ')}`,
-    );
-  }
-  return columnIndexes;
-}
-
-/** Streams the rows of UTF-8 CSV bytes to `onRow`. The first row that is not blank is the header. */
-export async function readCsvStream(
-  bytes: AsyncIterable<Buffer>,
-  format: CsvFormat,
-  onBytesRead: (readBytes: number) => void,
-  onRow: (getField: GetField) => void,
-): Promise<void> {
-  const delimiter = DELIMITERS[format.separator];
-  const handleRow = createRowHandler(format, onRow);
-  let readBytes = 0;
-  let readBytesAtLastRow = 0;
-
-  async function* decodeText(): AsyncGenerator<string> {
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    for await (const chunk of bytes) {
-      readBytes += chunk.length;
-      onBytesRead(readBytes);
-      yield decoder.decode(chunk, { stream: true });
-    }
-  }
-
-  function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
-    if (data.length > 0) readBytesAtLastRow = readBytes;
-    // The parser rescans an unfinished row with every chunk, which is quadratic without this limit.
-    if (readBytes - readBytesAtLastRow > MAX_ROW_BYTES) {
-      throw new Error(`a row exceeds ${MAX_ROW_BYTES} bytes; a closing quote may be missing`);
-    }
-    if (errors.some((error) => error.code === 'MissingQuotes')) {
-      throw new Error('a quoted field has no closing quote');
-    }
-    for (const row of data) handleRow(row);
-  }
-
-  const text = Readable.from(decodeText(), { highWaterMark: 1 });
-  try {
-    await new Promise((complete, error) => {
-      // Splitting on LF and trimming each field also reads CRLF and mixed line endings.
-      Papa.parse(text, { delimiter, newline: '\n', chunk: handleChunk, complete, error });
-    });
-  } finally {
-    text.destroy();
+    throw new GtfsError(`Cannot read ${location}: ${reason}`, { cause: error });
   }
 }

@@ -1,9 +1,10 @@
+import { type GetColumnIndex, readField } from '../../common/csv-stream.js';
 import type { FeedCall, FeedSource, FeedStop, FeedStops, FeedTrip } from './feed.js';
 import { countSkipped, type SkipReason } from './import-summary.js';
 import { BLANK_TIME, interpolateTimes } from './interpolate-times.js';
 import { parseNumber, parseTimeSec } from './parse-fields.js';
-import { readCsv, type GetField } from './read-csv.js';
-import { NO_ROW, StopTimeBuffer, type StopTimeRow } from './stop-time-buffer.js';
+import { readCsvRows } from './read-csv.js';
+import { StopTimeBuffer, type StopTimeRow } from './stop-time-buffer.js';
 
 const COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
 const MAX_STOP_SEQUENCE = 2 ** 31 - 1;
@@ -21,45 +22,59 @@ export async function readStopTimes(
   onTrip: (trip: FeedTrip, calls: FeedCall[]) => void,
 ): Promise<void> {
   const buffer = new StopTimeBuffer();
-  const lastRowIndexes = new Map<FeedTrip, number>();
-  let tripId: string | undefined;
-  let trip: FeedTrip | null | undefined;
 
-  await readCsv(source, 'stop_times.txt', COLUMNS, (get) => {
-    // Consecutive rows usually share a trip, and comparing a long id is cheaper than hashing it.
-    if (get('trip_id') !== tripId) {
-      tripId = get('trip_id');
-      trip = trips.get(tripId);
-    }
-    if (trip === undefined) countSkipped(source.summary, 'stopTimeWithUnknownTrip');
-    if (!trip) return;
-    const previousRowIndex = lastRowIndexes.get(trip) ?? NO_ROW;
-    lastRowIndexes.set(trip, buffer.appendRow(previousRowIndex, parseRow(get, stops)));
+  await readCsvRows(source, 'stop_times.txt', COLUMNS, (getColumnIndex) => {
+    const parseRow = createRowParser(getColumnIndex, stops);
+    const tripColumn = getColumnIndex('trip_id');
+    let tripId: string | undefined;
+    let trip: FeedTrip | null | undefined;
+    return (row) => {
+      // Consecutive rows usually share a trip, and comparing a long id is cheaper than hashing it.
+      if (row[tripColumn] !== tripId) {
+        tripId = row[tripColumn];
+        trip = trips.get(readField(row, tripColumn));
+      }
+      if (trip === undefined) countSkipped(source.summary, 'stopTimeWithUnknownTrip');
+      if (!trip) return;
+      trip.lastRowIndex = buffer.appendRow(trip.lastRowIndex, parseRow(row));
+    };
   });
 
-  for (const candidate of trips.values()) {
-    if (!candidate) continue;
-    const calls = buildCalls(buffer.readRows(lastRowIndexes.get(candidate) ?? NO_ROW), stops.list);
+  for (const trip of trips.values()) {
+    if (!trip) continue;
+    const calls = buildCalls(buffer.readRows(trip.lastRowIndex), stops.list);
     if (typeof calls === 'string') countSkipped(source.summary, calls);
-    else onTrip(candidate, calls);
+    else onTrip(trip, calls);
   }
 }
 
-function parseRow(get: GetField, stops: FeedStops): StopTimeRow {
-  const stop = stops.byId.get(get('stop_id'));
-  const stopSequence = parseNumber(get('stop_sequence'));
-  const arrivalText = get('arrival_time') || get('departure_time');
-  const departureText = get('departure_time') || arrivalText;
-  const arrivalSec = arrivalText === '' ? BLANK_TIME : parseTimeSec(arrivalText);
-  const departureSec = departureText === arrivalText ? arrivalSec : parseTimeSec(departureText);
-  const isSequenceValid = Number.isInteger(stopSequence) && stopSequence <= MAX_STOP_SEQUENCE;
+function createRowParser(
+  getColumnIndex: GetColumnIndex,
+  stops: FeedStops,
+): (row: string[]) => StopTimeRow {
+  const stopColumn = getColumnIndex('stop_id');
+  const sequenceColumn = getColumnIndex('stop_sequence');
+  const arrivalColumn = getColumnIndex('arrival_time');
+  const departureColumn = getColumnIndex('departure_time');
+  const pickupColumn = getColumnIndex('pickup_type');
+  const dropOffColumn = getColumnIndex('drop_off_type');
 
-  let flags = 0;
-  if (Number(get('pickup_type')) === NOT_AVAILABLE) flags |= NO_PICKUP;
-  if (Number(get('drop_off_type')) === NOT_AVAILABLE) flags |= NO_DROP_OFF;
-  if (!stop) flags |= UNKNOWN_STOP;
-  if (!isSequenceValid || Number.isNaN(arrivalSec + departureSec)) flags |= MALFORMED;
-  return { stopIndex: stop?.index ?? 0, stopSequence, arrivalSec, departureSec, flags };
+  return (row) => {
+    const stop = stops.byId.get(readField(row, stopColumn));
+    const stopSequence = parseNumber(readField(row, sequenceColumn));
+    const departureText = readField(row, departureColumn);
+    const arrivalText = readField(row, arrivalColumn) || departureText;
+    const arrivalSec = arrivalText === '' ? BLANK_TIME : parseTimeSec(arrivalText);
+    const departureSec = departureText === '' ? arrivalSec : parseTimeSec(departureText);
+    const isSequenceValid = Number.isInteger(stopSequence) && stopSequence <= MAX_STOP_SEQUENCE;
+
+    let flags = 0;
+    if (Number(readField(row, pickupColumn)) === NOT_AVAILABLE) flags |= NO_PICKUP;
+    if (Number(readField(row, dropOffColumn)) === NOT_AVAILABLE) flags |= NO_DROP_OFF;
+    if (!stop) flags |= UNKNOWN_STOP;
+    if (!isSequenceValid || Number.isNaN(arrivalSec + departureSec)) flags |= MALFORMED;
+    return { stopIndex: stop?.index ?? 0, stopSequence, arrivalSec, departureSec, flags };
+  };
 }
 
 function buildCalls(unsortedRows: StopTimeRow[], stops: FeedStop[]): FeedCall[] | SkipReason {

@@ -4,6 +4,7 @@ import type { FeedRoute, FeedSource, FeedTrip } from './feed.js';
 import { countSkipped } from './import-summary.js';
 import { parseNumber, parseTimeSec } from './parse-fields.js';
 import { readCsv } from './read-csv.js';
+import { NO_ROW } from './stop-time-buffer.js';
 
 export interface Frequency {
   startSec: number;
@@ -34,6 +35,7 @@ export async function readTrips(
       directionId: Number(get('direction_id')) === 1 ? 1 : 0,
       headsign: get('trip_headsign'),
       shapeId: get('shape_id'),
+      lastRowIndex: NO_ROW,
     });
   });
   return trips;
