@@ -87,7 +87,10 @@ function takeHop(neighbors: Neighbors, from: number, to: number): boolean {
 /** Empties the graph into few long chains, by starting from the termini. */
 function takeChains(neighbors: Neighbors): number[][] {
   const chains: number[][] = [];
-  const terminiFirst = [...neighbors].sort(([, first], [, second]) => first.length - second.length);
+  const terminiFirst = [...neighbors].sort(
+    ([firstIndex, first], [secondIndex, second]) =>
+      first.length - second.length || firstIndex - secondIndex,
+  );
   for (const [origin, originNeighbors] of terminiFirst) {
     while (originNeighbors.length > 0) {
       const chain = [origin];

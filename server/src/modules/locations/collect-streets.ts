@@ -1,7 +1,7 @@
 import { isWithinBounds } from '../../common/geo.js';
 import { MAX_STREET_TEXT_LENGTH } from '../../db/schema/addresses.js';
 import { cleanName, parsePosition } from '../gtfs/parse-fields.js';
-import type { GetField } from '../gtfs/read-csv.js';
+import type { GetField } from '../../common/csv-stream.js';
 import { NETWORKS, type NetworkId } from '../networks/network-registry.js';
 import { type AddressSource, readAddressFile } from './read-address-file.js';
 import { splitTerms } from './search-terms.js';

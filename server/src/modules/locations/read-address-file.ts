@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
 import { OperatorError } from '../../common/operator-error.js';
-import { type GetField, readCsvStream } from '../gtfs/read-csv.js';
+import { type GetField, readCsvStream } from '../../common/csv-stream.js';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const MAX_UNZIPPED_BYTES = 1_000_000_000;
