@@ -1,7 +1,7 @@
 // Generates both native projects in a temporary directory and checks their configuration.
 // It compiles nothing, so it needs neither Xcode nor the Android SDK.
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
@@ -43,8 +43,8 @@ function runTool(name: string, args: string[]): string {
   });
 }
 
-function readProjectFile(relativePath: string): string {
-  return readFileSync(path.join(projectRoot, relativePath), 'utf8');
+function readProjectFile(filePath: string): string {
+  return readFileSync(path.resolve(projectRoot, filePath), 'utf8');
 }
 
 function generateProjects(): void {
@@ -87,7 +87,8 @@ async function checkAndroidProject(): Promise<void> {
 }
 
 function checkInfoPlist(): void {
-  const info = plist.parse(readProjectFile('ios/Pepin/Info.plist')) as Record<string, unknown>;
+  const infoPath = path.join(IOSConfig.Paths.getSourceRoot(projectRoot), 'Info.plist');
+  const info = plist.parse(readProjectFile(infoPath)) as Record<string, unknown>;
   const usageKeys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
   for (const key of usageKeys) {
@@ -103,7 +104,7 @@ function checkIosProject(): void {
   );
   assert.ok(podNames.includes('LiveActivity'), 'The LiveActivity pod is not linked');
   assert.match(
-    readProjectFile('ios/Pepin.xcodeproj/project.pbxproj'),
+    readProjectFile(IOSConfig.Paths.getPBXProjectPath(projectRoot)),
     /DepartureWidget\.appex in Embed/,
     'DepartureWidget.appex is not embedded in the app target',
   );
