@@ -51,3 +51,12 @@ export function useStopsInBounds(bounds: Bounds | null): UseQueryResult<Stop[]> 
     bounds && { bbox: [bounds.west, bounds.south, bounds.east, bounds.north].join() },
   );
 }
+
+export function useStop(id: string): UseQueryResult<Stop> {
+  return useQuery({
+    queryKey: ['stop', id],
+    queryFn: () => callApi((client) => client.GET('/stops/{id}', { params: { path: { id } } })),
+    staleTime: TIMETABLE_STALE_TIME_MS,
+    meta: { persist: true, isPublic: true },
+  });
+}

@@ -1,0 +1,105 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { hoursToMilliseconds } from 'date-fns';
+
+import type { Coordinates } from '@/lib/geo';
+import { usePositionStore } from '@/stores/position-store';
+import { useNetworkId } from '@/stores/preferences-store';
+
+import { callApi } from './client';
+import type { NetworkId, Schemas } from './schemas';
+
+const REFRESH_INTERVAL_MS = 30_000;
+const GC_TIME_MS = hoursToMilliseconds(2);
+
+export type Departure = Schemas['Departure'];
+export type DepartureStatus = Pick<Schemas['DepartureList'], 'source' | 'updatedAt' | 'isStale'>;
+
+/** `origin` is the position that the walking times were measured from. */
+type WithOrigin<Body> = Body & { origin: Coordinates | null };
+export type DeparturePage = WithOrigin<Schemas['DepartureList']>;
+export type DepartureDetail = WithOrigin<Schemas['DepartureDetail']>;
+export type DeparturesQuery = UseInfiniteQueryResult<InfiniteData<DeparturePage>>;
+
+export interface DepartureFilters {
+  /** Empty keeps every mode. */
+  modes: Schemas['Mode'][];
+  isCatchableOnly: boolean;
+}
+
+export const NO_DEPARTURE_FILTERS: DepartureFilters = { modes: [], isCatchableOnly: false };
+
+export function hasDepartureFilters({ modes, isCatchableOnly }: DepartureFilters): boolean {
+  return modes.length > 0 || isCatchableOnly;
+}
+
+// The position is read at each fetch and stays out of the query keys: a rider who walks, or who
+// starts the app in a tunnel, keeps the same cached list.
+function getOrigin(): Coordinates | null {
+  const { position } = usePositionStore.getState();
+  return position && { lat: position.lat, lng: position.lng };
+}
+
+async function fetchDeparturePage(
+  network: NetworkId,
+  stopId: string | undefined,
+  { modes, isCatchableOnly }: DepartureFilters,
+  cursor: string | null,
+): Promise<DeparturePage> {
+  const origin = getOrigin();
+  const query = {
+    network,
+    stopId,
+    ...origin,
+    modes: modes.length > 0 ? modes.join() : undefined,
+    catchableOnly: isCatchableOnly ? 'true' : undefined,
+    cursor: cursor ?? undefined,
+  };
+  const list = await callApi((client) => client.GET('/departures', { params: { query } }));
+  return { ...list, origin };
+}
+
+interface DeparturesOptions {
+  /** Without it, the departures are those around the rider's position. */
+  stopId?: string;
+  filters?: DepartureFilters;
+  /** While false, the cached list is returned and nothing is fetched. */
+  isEnabled?: boolean;
+}
+
+export function useDepartures({
+  stopId,
+  filters = NO_DEPARTURE_FILTERS,
+  isEnabled = true,
+}: DeparturesOptions): DeparturesQuery {
+  const network = useNetworkId();
+  const hasPosition = usePositionStore((state) => state.position !== null);
+  return useInfiniteQuery({
+    queryKey: ['departures', network, stopId, filters],
+    queryFn: ({ pageParam }: { pageParam: string | null }) =>
+      fetchDeparturePage(network, stopId, filters, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: isEnabled && (stopId !== undefined || hasPosition),
+    refetchInterval: REFRESH_INTERVAL_MS,
+    gcTime: GC_TIME_MS,
+    meta: { persist: !hasDepartureFilters(filters), isPublic: true },
+  });
+}
+
+export function useDeparture(departureKey: string): UseQueryResult<DepartureDetail> {
+  return useQuery({
+    queryKey: ['departure', departureKey],
+    queryFn: async () => {
+      const origin = getOrigin();
+      const params = { path: { departureKey }, query: { ...origin } };
+      const detail = await callApi((client) =>
+        client.GET('/departures/{departureKey}', { params }),
+      );
+      return { ...detail, origin };
+    },
+    refetchInterval: REFRESH_INTERVAL_MS,
+    gcTime: GC_TIME_MS,
+    meta: { persist: true, isPublic: true },
+  });
+}

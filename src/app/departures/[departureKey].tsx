@@ -1,0 +1,1 @@
+export { DepartureScreen as default } from '@/components/departures/departure-screen';

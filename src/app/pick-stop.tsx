@@ -1,0 +1,1 @@
+export { PickStopScreen as default } from '@/components/departures/pick-stop-screen';

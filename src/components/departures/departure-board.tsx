@@ -1,0 +1,137 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { hasDepartureFilters, NO_DEPARTURE_FILTERS, useDepartures } from '@/api/departures';
+import type { Departure, DeparturePage } from '@/api/departures';
+import { useCommonStrings } from '@/components/common/common.i18n';
+import { QueryError, StaleDataBanner } from '@/components/common/query-view';
+import { useNow } from '@/hooks/use-now';
+import { Divider } from '@/ui/divider';
+import { IconButton } from '@/ui/icon-button';
+import { SkeletonList } from '@/ui/skeleton';
+import { colors, MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
+
+import { DataStatusLine, StaleFeedBanner } from './data-status';
+import { DepartureFilterChips } from './departure-filter-chips';
+import { DepartureList } from './departure-list';
+import { COUNTDOWN_INTERVAL_MS, getDepartureTiming } from './departure-timing';
+import { useDepartureStrings } from './departures.i18n';
+import { NoDepartures } from './no-departures';
+import { useWalkingTimes } from './use-walking-times';
+
+const SKELETON_ROW_COUNT = 8;
+
+/** A departure that slips between two page requests comes back in the later page. */
+function listUniqueDepartures(pages: DeparturePage[]): Departure[] {
+  const departures = pages.flatMap(({ items }) => items);
+  return [...new Map(departures.map((item) => [item.departureKey, item])).values()];
+}
+
+/** The departures of a stop, or of the rider's surroundings, with their filters and status. */
+export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
+  const t = useDepartureStrings();
+  const tCommon = useCommonStrings();
+  const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const [filters, setFilters] = useState(NO_DEPARTURE_FILTERS);
+  const query = useDepartures({ stopId, filters, isEnabled: useIsFocused() });
+  const page = query.data?.pages[0];
+  // The chips and the status stay in place while a newly filtered list loads.
+  const unfilteredQuery = useDepartures({ stopId, isEnabled: false });
+  const headerPage = page ?? unfilteredQuery.data?.pages[0];
+  const isNearby = stopId === undefined;
+
+  function refetch(): void {
+    if (query.isEnabled) {
+      void query.refetch();
+    }
+  }
+
+  const applyWalkingTime = useWalkingTimes(page?.origin, refetch);
+  const departures = listUniqueDepartures(query.data?.pages ?? [])
+    .map(applyWalkingTime)
+    .filter((departure) => {
+      const { hasDeparted, isCatchable } = getDepartureTiming(departure, now);
+      return !hasDeparted && !(filters.isCatchableOnly && isCatchable === false);
+    });
+  const hasRows = departures.length > 0;
+
+  function renderPlaceholder(): ReactElement {
+    if (query.isError) {
+      return <QueryError query={query} title={t('unavailable')} />;
+    }
+    // Only a current answer can say that nothing runs: an old one has just run out of rows.
+    if (!page || page.items.length > 0 || (query.isFetching && !query.isFetchedAfterMount)) {
+      return <SkeletonList label={tCommon('loading')} rowCount={SKELETON_ROW_COUNT} />;
+    }
+    return (
+      <NoDepartures
+        hasStopInRange={!isNearby || page.stopCount > 0}
+        firstDeparture={page.firstDeparture && applyWalkingTime(page.firstDeparture)}
+        now={now}
+        onClearFilters={
+          hasDepartureFilters(filters) ? () => setFilters(NO_DEPARTURE_FILTERS) : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {headerPage && headerPage.stopCount > 0 && (
+        <View>
+          <DepartureFilterChips
+            availableModes={headerPage.modes}
+            hasCatchableChip={isNearby}
+            filters={filters}
+            onChange={setFilters}
+          />
+          <View style={styles.status}>
+            <DataStatusLine status={headerPage} query={page ? query : unfilteredQuery} now={now} />
+            <IconButton
+              icon="refresh"
+              label={t('refresh')}
+              color={colors.textMuted}
+              onPress={refetch}
+            />
+          </View>
+          {hasRows && (query.isError || headerPage.isStale) && (
+            <View style={styles.banner}>
+              {query.isError ? (
+                <StaleDataBanner query={query} />
+              ) : (
+                <StaleFeedBanner status={headerPage} now={now} />
+              )}
+            </View>
+          )}
+          <Divider />
+        </View>
+      )}
+      {hasRows ? (
+        <DepartureList
+          key={JSON.stringify(filters)}
+          query={query}
+          departures={departures}
+          now={now}
+          hasStopNames={isNearby}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xxs,
+  },
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  placeholder: { flexGrow: 1 },
+});

@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Departure } from '@/api/departures';
+import { useFormatters } from '@/hooks/use-formatters';
+import { Icon } from '@/ui/icon';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { colors, MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { CallTime, Countdown } from './countdown';
+import { DepartureBell } from './departure-bell';
+import { DepartureTags } from './departure-tags';
+import { getDepartureTiming } from './departure-timing';
+import type { DepartureTiming } from './departure-timing';
+import { useDepartureStrings } from './departures.i18n';
+import { MarkedLineBadge } from './marked-line-badge';
+import { useDepartureLabels } from './use-departure-labels';
+import type { LineDisruptions } from './use-line-disruptions';
+
+const DETAIL_ICON_SIZE = 14;
+
+interface DepartureRowProps {
+  departure: Departure;
+  now: Date;
+  /** For a list that mixes stops. */
+  hasStopName?: boolean;
+  disruptions?: LineDisruptions;
+}
+
+interface RowPartProps extends Pick<DepartureRowProps, 'departure' | 'hasStopName'> {
+  timing: DepartureTiming;
+}
+
+function RowDetails({ departure, timing, hasStopName }: RowPartProps): ReactElement {
+  const t = useDepartureStrings();
+  const { stopName, walkMin, airConditioned, cancelled } = departure;
+  const walkColor = timing.isCatchable ? 'success' : 'textMuted';
+  return (
+    <View style={styles.details}>
+      {walkMin !== null && !cancelled && (
+        <View style={styles.walk}>
+          <Icon name="walk" size={DETAIL_ICON_SIZE} color={colors[walkColor]} />
+          <Text variant="captionStrong" color={walkColor} style={styles.shrinking} isTabular>
+            {walkMin} {t('minuteUnit')} · {t(timing.isCatchable ? 'catchable' : 'notCatchable')}
+          </Text>
+        </View>
+      )}
+      {hasStopName && (
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.shrinking}>
+          {stopName}
+        </Text>
+      )}
+      {airConditioned !== null && !cancelled && (
+        <Icon
+          name={airConditioned ? 'snowflake' : 'snowflake-off'}
+          size={DETAIL_ICON_SIZE}
+          color={airConditioned ? colors.info : colors.textMuted}
+        />
+      )}
+    </View>
+  );
+}
+
+function RowTime({ departure, timing }: RowPartProps): ReactElement {
+  const t = useDepartureStrings();
+  const { formatDay } = useFormatters();
+  return (
+    <View style={styles.time}>
+      {departure.cancelled ? (
+        <Tag label={t('cancelled')} tone="danger" />
+      ) : (
+        <Countdown departure={departure} timing={timing} variant="figure" />
+      )}
+      {timing.minutesLeft === null && !departure.cancelled ? (
+        <Text variant="caption" color="textMuted">
+          {formatDay(departure.expectedAt)}
+        </Text>
+      ) : (
+        <CallTime call={departure} variant="caption" />
+      )}
+    </View>
+  );
+}
+
+/** It has its own horizontal padding, and opens the departure's remaining stops. */
+export function DepartureRow({
+  departure,
+  now,
+  hasStopName,
+  disruptions,
+}: DepartureRowProps): ReactElement {
+  const { formatSummary } = useDepartureLabels();
+  const timing = getDepartureTiming(departure, now);
+  const { departureKey, direction, missionCode, cancelled } = departure;
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label={formatSummary(departure, timing, disruptions)}
+        feedback="highlight"
+        onPress={() => router.push(`/departures/${departureKey}`)}
+        style={styles.row}
+      >
+        <View style={styles.badge}>
+          <MarkedLineBadge line={departure.line} disruptions={disruptions} />
+        </View>
+        <View style={styles.body}>
+          <Text variant="headline" color={cancelled ? 'textMuted' : 'text'} numberOfLines={2}>
+            {direction}
+            {missionCode !== null && (
+              <Text variant="captionStrong" color="textMuted">{`  ${missionCode}`}</Text>
+            )}
+          </Text>
+          <RowDetails departure={departure} timing={timing} hasStopName={hasStopName} />
+          <DepartureTags departure={departure} />
+        </View>
+        <RowTime departure={departure} timing={timing} />
+      </Touchable>
+      <View style={styles.bell}>
+        {!cancelled && <DepartureBell departure={departure} variant="icon" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  badge: { minWidth: 40, alignItems: 'center', marginRight: spacing.xs },
+  body: { flex: 1, gap: spacing.xxs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  walk: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginLeft: -2 },
+  shrinking: { flexShrink: 1 },
+  time: { alignItems: 'flex-end' },
+  bell: { minWidth: MIN_TARGET_SIZE, marginHorizontal: spacing.xxs },
+});
