@@ -43,6 +43,7 @@ export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
   });
 
   routes.get('/mail', (c) => c.json({ items: standIns.mailCatcher.mails }));
+  routes.get('/push', (c) => c.json({ items: standIns.push.records }));
 
   routes.route('/feed', createFeedRoutes(standIns.transitFeed));
   routes.route('/billing', createBillingRoutes());

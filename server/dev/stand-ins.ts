@@ -5,6 +5,7 @@ import { readConfig } from '../src/config.js';
 import { type AppContext, createAppContext } from '../src/context.js';
 import { openDatabase } from '../src/db/database.js';
 import { createHttpTransitFeed } from '../src/modules/realtime/http-transit-feed.js';
+import { FakePushService } from './fake-push-service.js';
 import type { MailCatcher } from './mail-catcher.js';
 import { StandInFeed } from './stand-in-feed/stand-in-feed.js';
 
@@ -12,11 +13,12 @@ import { StandInFeed } from './stand-in-feed/stand-in-feed.js';
 export interface StandIns {
   clock: Clock & { setNow(now: Date): void };
   mailCatcher: MailCatcher;
+  push: FakePushService;
   transitFeed: StandInFeed;
 }
 
 export function createStandIns(clock: StandIns['clock'], mailCatcher: MailCatcher): StandIns {
-  return { clock, mailCatcher, transitFeed: new StandInFeed() };
+  return { clock, mailCatcher, push: new FakePushService(), transitFeed: new StandInFeed() };
 }
 
 export function createDevContext(
@@ -35,6 +37,7 @@ export function createDevContext(
     database: openDatabase(config.DATABASE_URL),
     clock: standIns.clock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    push: standIns.push,
     transitFeed:
       config.REALTIME_FEEDS.length > 0
         ? createHttpTransitFeed(config.REALTIME_FEEDS)

@@ -72,6 +72,20 @@ CREATE TABLE `badges` (
 	CONSTRAINT `badges_user_code_unique` UNIQUE(`user_id`,`code`)
 );
 --> statement-breakpoint
+CREATE TABLE `comments` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`parent_id` varchar(64) COLLATE utf8mb4_bin,
+	`sequence_number` int NOT NULL,
+	`text` varchar(280),
+	`flag_count` int NOT NULL DEFAULT 0,
+	`created_at` datetime(3) NOT NULL,
+	`hidden_at` datetime(3),
+	CONSTRAINT `comments_id` PRIMARY KEY(`id`),
+	CONSTRAINT `comments_report_sequence_unique` UNIQUE(`report_id`,`sequence_number`)
+);
+--> statement-breakpoint
 CREATE TABLE `closed_months` (
 	`month` char(7) NOT NULL,
 	`closed_at` datetime(3) NOT NULL,
@@ -137,6 +151,14 @@ CREATE TABLE `streaks` (
 	`last_open_date` date NOT NULL,
 	`day_count` int NOT NULL,
 	CONSTRAINT `streaks_user_id` PRIMARY KEY(`user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`comment_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`read_at` datetime(3),
+	CONSTRAINT `notifications_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `job_runs` (
@@ -215,6 +237,17 @@ CREATE TABLE `reports` (
 	CONSTRAINT `reports_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `resolution_votes` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`is_by_author` boolean NOT NULL,
+	`thank_count` int NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `resolution_votes_id` PRIMARY KEY(`id`),
+	CONSTRAINT `resolution_votes_report_user_unique` UNIQUE(`report_id`,`user_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `thanks` (
 	`id` bigint AUTO_INCREMENT NOT NULL,
 	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
@@ -262,14 +295,20 @@ CREATE TABLE `users` (
 ALTER TABLE `alerts` ADD CONSTRAINT `alerts_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `badges` ADD CONSTRAINT `badges_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `comments` ADD CONSTRAINT `comments_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `comments` ADD CONSTRAINT `comments_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `monthly_winners` ADD CONSTRAINT `monthly_winners_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `prediction_candidates` ADD CONSTRAINT `prediction_candidates_prediction_id_predictions_id_fk` FOREIGN KEY (`prediction_id`) REFERENCES `predictions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_prediction_id_predictions_id_fk` FOREIGN KEY (`prediction_id`) REFERENCES `predictions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `streaks` ADD CONSTRAINT `streaks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `notifications` ADD CONSTRAINT `notifications_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `notifications` ADD CONSTRAINT `notifications_comment_id_comments_id_fk` FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `report_lines` ADD CONSTRAINT `report_lines_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `resolution_votes` ADD CONSTRAINT `resolution_votes_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `resolution_votes` ADD CONSTRAINT `resolution_votes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `thanks` ADD CONSTRAINT `thanks_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `thanks` ADD CONSTRAINT `thanks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `users` ADD CONSTRAINT `users_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +317,7 @@ CREATE INDEX `sessions_last_used` ON `sessions` (`last_used_at`);--> statement-b
 CREATE INDEX `monthly_winners_month` ON `monthly_winners` (`month`);--> statement-breakpoint
 CREATE INDEX `predictions_settled_at` ON `predictions` (`settled_at`);--> statement-breakpoint
 CREATE INDEX `stakes_user` ON `stakes` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `packs_crowns_month` ON `packs` (`crowns_month`);--> statement-breakpoint
 CREATE INDEX `reports_user_received` ON `reports` (`user_id`,`received_at`);--> statement-breakpoint
 CREATE INDEX `reports_network_version` ON `reports` (`network_id`,`version`);--> statement-breakpoint

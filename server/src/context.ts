@@ -6,6 +6,7 @@ import type { Database, Db } from './db/database.js';
 import { AirConditioningStore } from './modules/departures/air-conditioning.js';
 import { StandingsCache } from './modules/game/standings-cache.js';
 import { AddressStore } from './modules/locations/address-store.js';
+import type { PushService } from './modules/notifications/push-service.js';
 import { RealtimeStore } from './modules/realtime/realtime-store.js';
 import type { TransitFeed } from './modules/realtime/transit-feed.js';
 import { LiveReportStore } from './modules/reports/live-report-store.js';
@@ -22,6 +23,7 @@ interface CoreDependencies {
 export interface AppDependencies extends CoreDependencies {
   config: Config;
   mailer: Mailer;
+  push: PushService;
   transitFeed: TransitFeed;
 }
 

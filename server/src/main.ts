@@ -8,6 +8,7 @@ import { createAppContext } from './context.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate-database.js';
 import { startInstance, stopOnSignal } from './instance.js';
+import { inboxPushService } from './modules/notifications/push-service.js';
 import { createHttpTransitFeed } from './modules/realtime/http-transit-feed.js';
 
 async function startServer(): Promise<void> {
@@ -18,6 +19,7 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    push: inboxPushService,
     transitFeed: createHttpTransitFeed(config.REALTIME_FEEDS),
   });
   await migrateDatabase(context.database);

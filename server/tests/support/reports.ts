@@ -41,3 +41,11 @@ export async function listStoredReportIds({ db }: CoreContext, userId: string) {
   const rows = await db.select().from(reports).where(eq(reports.userId, userId));
   return rows.map((row) => row.id);
 }
+
+export async function getReport(viewer: ApiClient, reportId: string) {
+  return (await viewer.get(`/reports/${reportId}`)).body;
+}
+
+export function thankReport(user: ApiClient, reportId: string) {
+  return user.post(`/reports/${reportId}/thank`);
+}

@@ -2,15 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import type { CoreContext } from '../../context.js';
 import type { Db } from '../../db/database.js';
-import { type ReportRow, reports } from '../../db/schema/reports.js';
+import type { ReportRow } from '../../db/schema/reports.js';
 import { users } from '../../db/schema/users.js';
-import {
-  assertReportExists,
-  assertReportNotHidden,
-  selectReports,
-  serializeReport,
-} from './report-queries.js';
+import { getVisibleReport, serializeReport } from './report-queries.js';
+import { listCurrentVotes } from './report-resolution.js';
 import type { Author, ReportDetail } from './report-schemas.js';
+import { findThankedReportIds } from './report-thanks.js';
+import { countConfirmingRiders } from './similar-reports.js';
 
 async function getAuthor(db: Db, report: ReportRow): Promise<Author> {
   if (report.userId === null) {
@@ -28,23 +26,27 @@ async function getAuthor(db: Db, report: ReportRow): Promise<Author> {
 
 /** `viewerId` is undefined for a signed-out rider. */
 export async function getReportDetail(
-  { db, clock }: CoreContext,
+  context: CoreContext,
   viewerId: string | undefined,
   reportId: string,
 ): Promise<ReportDetail> {
-  const [row] = await selectReports(db, eq(reports.id, reportId));
-  assertReportExists(row, reportId);
+  const { db, clock } = context;
+  const row = await getVisibleReport(db, viewerId, reportId);
   const isOwn = row.userId === viewerId;
-  if (!isOwn) {
-    assertReportNotHidden(row);
-  }
   const report = serializeReport(row, clock.getNow());
   const isPositionVisible = isOwn || report.status === 'active';
+  const votes = await listCurrentVotes(db, row);
   return {
     ...report,
     lat: isPositionVisible ? report.lat : null,
     lng: isPositionVisible ? report.lng : null,
     author: await getAuthor(db, row),
     isOwn,
+    hasThanked:
+      viewerId !== undefined &&
+      (await findThankedReportIds(db, viewerId, [reportId])).has(reportId),
+    hasVotedResolved: votes.some((vote) => vote.userId === viewerId),
+    resolutionVoteCount: votes.length,
+    confirmingRiderCount: await countConfirmingRiders(context, row),
   };
 }

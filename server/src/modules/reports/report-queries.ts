@@ -42,6 +42,28 @@ export function assertReportNotHidden(report: ReportRow): void {
   }
 }
 
+export function assertReportActive(report: ReportRow, now: Date): void {
+  assertReportNotHidden(report);
+  if (getReportStatus(report, now) === 'expired') {
+    const message = `Report ${report.id} expired at ${report.expiresAt.toISOString()}`;
+    throw new ApiError('REPORT_EXPIRED', message);
+  }
+}
+
+/** A hidden report is visible to its author only. `viewerId` is undefined when signed out. */
+export async function getVisibleReport(
+  executor: Executor,
+  viewerId: string | undefined,
+  reportId: string,
+): Promise<ReportWithLines> {
+  const [report] = await selectReports(executor, eq(reports.id, reportId));
+  assertReportExists(report, reportId);
+  if (report.userId !== viewerId) {
+    assertReportNotHidden(report);
+  }
+  return report;
+}
+
 /** The public form of a report, which has no author. */
 export function serializeReport(report: ReportWithLines, now: Date): Report {
   return {

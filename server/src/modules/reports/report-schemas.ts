@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { LatitudeParamSchema, LongitudeParamSchema } from '../../common/geo-schemas.js';
 import { PointSchema } from '../../common/geo.js';
 import { createTextSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
 import { REPORT_TYPES } from '../../db/schema/reports.js';
@@ -48,6 +49,10 @@ export const ReportDetailSchema = z
     lng: z.number().nullable(),
     author: AuthorSchema,
     isOwn: z.boolean(),
+    hasThanked: z.boolean(),
+    hasVotedResolved: z.boolean(),
+    resolutionVoteCount: z.int().describe('The votes that no later thank has outdated'),
+    confirmingRiderCount: z.int().describe('The other riders who say the same'),
   })
   .openapi('ReportDetail');
 
@@ -80,9 +85,21 @@ export const NewReportSchema = z
 
 export const ReportUpdateSchema = z.object({ note: NoteSchema });
 
+export const SimilarReportsQuerySchema = z.object({
+  network: NetworkIdSchema,
+  lineIds: z
+    .string()
+    .describe('Comma-separated')
+    .transform((lineIds) => lineIds.split(','))
+    .pipe(z.array(IdSchema).max(MAX_LINE_COUNT)),
+  lat: LatitudeParamSchema,
+  lng: LongitudeParamSchema,
+});
+
 export type ReportType = z.infer<typeof ReportTypeSchema>;
 export type Report = z.infer<typeof ReportSchema>;
 export type Author = z.infer<typeof AuthorSchema>;
 export type ReportDetail = z.infer<typeof ReportDetailSchema>;
 export type ReportChanges = z.infer<typeof ReportChangesSchema>;
+export type SimilarReportsQuery = z.infer<typeof SimilarReportsQuerySchema>;
 export type NewReport = z.infer<typeof NewReportSchema>;

@@ -84,13 +84,13 @@ function assertAuthor(report: ReportRow, userId: string): void {
   }
 }
 
-export function updateReportNote(
+export async function updateReportNote(
   context: CoreContext,
   userId: string,
   reportId: string,
   note: string | null,
 ): Promise<void> {
-  return changeReport(context, { reportId, actorId: userId }, (_tx, report) => {
+  await changeReport(context, { reportId, actorId: userId }, (_tx, report) => {
     assertAuthor(report, userId);
     // A moderator reviews the text that was flagged.
     assertReportNotHidden(report);
@@ -98,12 +98,12 @@ export function updateReportNote(
   });
 }
 
-export function deleteReport(
+export async function deleteReport(
   context: CoreContext,
   userId: string,
   reportId: string,
 ): Promise<void> {
-  return changeReport(context, { reportId, actorId: userId }, (_tx, report) => {
+  await changeReport(context, { reportId, actorId: userId }, (_tx, report) => {
     assertAuthor(report, userId);
     return {
       deletedAt: context.clock.getNow(),

@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { CoreContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { reportLines, type ReportRow, reports, reportVersions } from '../../db/schema/reports.js';
+import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { lockUser } from '../users/user-service.js';
@@ -10,6 +11,13 @@ import { computeExpiresAt } from './report-lifetime.js';
 import { assertReportExists } from './report-queries.js';
 
 type ReportValues = Omit<typeof reports.$inferInsert, 'expiresAt' | 'version'>;
+
+interface ReportChangeTarget {
+  reportId: string;
+  actorId: string;
+  /** Another user whom the change refers to, such as the recipient of a notification. */
+  otherUserId?: string | null;
+}
 
 /**
  * Returns the version that the changed rows must carry. The counter stays locked until the commit,
@@ -46,16 +54,22 @@ export async function insertReport(
 /**
  * Locks the acting user and the report, then stores the columns that `computeChanges` returns and
  * publishes them to the streams. `computeChanges` returns undefined to leave the report as it is.
+ * Resolves to whether the report changed.
  */
 export function changeReport(
   { db }: CoreContext,
-  { reportId, actorId }: { reportId: string; actorId: string },
+  { reportId, actorId, otherUserId }: ReportChangeTarget,
   computeChanges: (
     tx: Transaction,
     report: ReportRow,
   ) => Promise<Partial<ReportRow> | undefined> | Partial<ReportRow> | undefined,
-): Promise<void> {
+): Promise<boolean> {
   return runTransaction(db, async (tx) => {
+    if (otherUserId) {
+      // One statement locks both rows in id order, so mutual replies cannot deadlock.
+      const isInvolved = inArray(users.id, [actorId, otherUserId]);
+      await tx.select().from(users).where(isInvolved).orderBy(users.id).for('update');
+    }
     await lockUser(tx, actorId);
     const hasId = eq(reports.id, reportId);
     const [report] = await tx.select().from(reports).where(hasId).for('update');
@@ -68,5 +82,6 @@ export function changeReport(
         .set({ ...changes, version })
         .where(hasId);
     }
+    return changes !== undefined;
   });
 }
