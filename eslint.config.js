@@ -46,6 +46,8 @@ module.exports = defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // Both props are deprecated on Apple Maps only; the app uses Google Maps.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['minZoomLevel', 'maxZoomLevel'] }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
@@ -70,6 +72,8 @@ module.exports = defineConfig(
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
+      // Playwright requires a destructuring pattern even in a fixture with no dependency.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
 );

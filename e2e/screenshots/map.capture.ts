@@ -44,6 +44,7 @@ test('map without a position', async ({ openRider }) => {
 
   await page.getByRole('button', { name: 'Filtres' }).click();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Métro A' }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Tram T1' }).click();
   await rider.capture('map-filters');
   await page.getByRole('dialog').getByRole('button', { name: 'Fermer' }).click();
   await rider.capture('report-list-filtered');

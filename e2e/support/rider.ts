@@ -159,6 +159,8 @@ export class Rider {
   private async checkAccessibility(name: string): Promise<void> {
     const { violations } = await new AxeBuilder({ page: this.page })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      // A keyboard rule: a phone scrolls by touch and by screen-reader gestures.
+      .disableRules('scrollable-region-focusable')
       .analyze();
     const summaries = violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
     expect.soft(summaries, `axe violations in ${name}`).toEqual([]);

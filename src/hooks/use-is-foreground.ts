@@ -2,5 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(
+    (listener) => focusManager.subscribe(listener),
+    () => focusManager.isFocused(),
+  );
 }

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import type { ComponentType, ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import type {
   MapCircleProps,
@@ -27,4 +28,19 @@ function GoogleMapView({ ref, ...props }: MapServiceViewProps): ReactElement {
   return <MapView {...props} ref={mapRef} provider={PROVIDER_GOOGLE} />;
 }
 
-export const googleMap: MapService = { MapView: GoogleMapView, Marker, Polyline, Circle };
+// On iOS, `image` wraps the picture in a view that loads after the marker's only snapshot, while
+// `icon` sets the bitmap itself. Android implements `image` alone.
+function GoogleMarker({ image, ...props }: MapMarkerProps): ReactElement {
+  return Platform.OS === 'ios' ? (
+    <Marker {...props} icon={image} />
+  ) : (
+    <Marker {...props} image={image} />
+  );
+}
+
+export const googleMap: MapService = {
+  MapView: GoogleMapView,
+  Marker: GoogleMarker,
+  Polyline,
+  Circle,
+};

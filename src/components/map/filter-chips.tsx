@@ -8,6 +8,7 @@ import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { LineBadge } from '@/ui/line-badge';
 import { REPORT_TYPE_STYLES, REPORT_TYPES } from '@/ui/report-types';
+import type { ReportType } from '@/ui/report-types';
 
 import { useMapStrings } from './map.i18n';
 
@@ -16,10 +17,18 @@ interface FloatingProps {
   isFloating?: boolean;
 }
 
-export function TypeFilterChips({ isFloating }: FloatingProps): ReactElement[] {
+interface TypeFilterChipsProps extends FloatingProps {
+  /** These come before the other types. */
+  firstTypes?: ReportType[];
+}
+
+export function TypeFilterChips({
+  isFloating,
+  firstTypes = [],
+}: TypeFilterChipsProps): ReactElement[] {
   const tCommon = useCommonStrings();
   const { types } = useReportFilters();
-  return REPORT_TYPES.map((type) => (
+  return [...new Set([...firstTypes, ...REPORT_TYPES])].map((type) => (
     <Chip
       key={type}
       label={tCommon(`reportType.${type}`)}

@@ -8,7 +8,7 @@ import { usePositionStore } from '@/stores/position-store';
 import type { MapTarget } from './viewport';
 
 const NETWORK_ZOOM = 12.4;
-const RIDER_ZOOM = 14.4;
+const RIDER_ZOOM = 13.8;
 
 export interface MapCamera {
   target: MapTarget;

@@ -21,11 +21,10 @@ const BENEFITS = [
 ] as const;
 
 interface LocationStepProps {
-  onBack: () => void;
   onDone: () => void;
 }
 
-export function LocationStep({ onBack, onDone }: LocationStepProps): ReactElement {
+export function LocationStep({ onDone }: LocationStepProps): ReactElement {
   const t = useOnboardingStrings();
   const tCommon = useCommonStrings();
   const { requestPermission } = usePosition();
@@ -47,7 +46,7 @@ export function LocationStep({ onBack, onDone }: LocationStepProps): ReactElemen
   );
 
   return (
-    <Page backLabel={tCommon('back')} onBack={onBack} footer={footer}>
+    <Page backLabel={tCommon('back')} footer={footer}>
       <View style={styles.introduction}>
         <Mascot id="sparrow" size={140} />
         <Text variant="display" role="heading" align="center">

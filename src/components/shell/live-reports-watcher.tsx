@@ -13,7 +13,10 @@ const POLL_INTERVAL_MS = 3_000;
 export function LiveReportsWatcher(): null {
   const networkId = useNetworkId();
   const isForeground = useIsForeground();
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOnline = useSyncExternalStore(
+    (listener) => onlineManager.subscribe(listener),
+    () => onlineManager.isOnline(),
+  );
   const [isStreamConnected, setIsStreamConnected] = useState(false);
 
   // TanStack Query pauses the interval in the background.
