@@ -26,6 +26,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_USAGE_KEYS = ['NSLocationWhenInUseUsageDescription'];
 const EXPECTED_BACKGROUND_MODES = ['fetch', 'location', 'processing'];
 const FRENCH_USAGE_TEXT_PATTERN = /^Pépin utilise /;
+// A build phase of expo-dev-client removes the key with this text from release builds.
+const DEV_CLIENT_USAGE_TEXT_PATTERN = /^Expo Dev Launcher /;
 
 interface AutolinkedModule {
   pods?: { podName: string }[];
@@ -89,7 +91,10 @@ async function checkAndroidProject(): Promise<void> {
 function checkInfoPlist(): void {
   const infoPath = path.join(IOSConfig.Paths.getSourceRoot(projectRoot), 'Info.plist');
   const info = plist.parse(readProjectFile(infoPath)) as Record<string, unknown>;
-  const usageKeys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+  const usageKeys = Object.keys(info).filter(
+    (key) =>
+      key.endsWith('UsageDescription') && !DEV_CLIENT_USAGE_TEXT_PATTERN.test(String(info[key])),
+  );
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
   for (const key of usageKeys) {
     assert.match(String(info[key]), FRENCH_USAGE_TEXT_PATTERN, `${key} is not the French text`);
