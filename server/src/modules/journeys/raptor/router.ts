@@ -1,0 +1,79 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+import { computeLowerBounds } from './lower-bounds.js';
+import { mirrorJourney, mirrorTime } from './mirror.js';
+import type { BidirectionalNetwork, Journey, Network, StopWalk } from './network.js';
+import { selectOptions } from './options.js';
+import { findParetoJourneys, postponeDeparture } from './pareto-search.js';
+import type { SearchSpace } from './rounds.js';
+
+/** How far from the requested time a journey may end: a late evening reaches the next morning. */
+export const SEARCH_HORIZON_SEC = 18 * secondsInHour;
+const FEWER_RIDES_SLACK_SEC = 15 * secondsInMinute;
+const NEXT_DEPARTURE_GAP_SEC = secondsInMinute;
+
+export interface RouterQuery {
+  accessWalks: StopWalk[];
+  egressWalks: StopWalk[];
+  /** The walk from the origin to the destination, if it is short enough to offer. */
+  directWalkSec: number | undefined;
+  /** The earliest departure, or the latest arrival if `isArriveBy`. */
+  timeSec: number;
+  isArriveBy: boolean;
+  excludedLineIndexes: ReadonlySet<number>;
+  /** Later departures are added until there are this many options. With 1, only the best is sought. */
+  optionCount: number;
+}
+
+/**
+ * The router's entry point. Returns journeys of the forward network, best first: by earliest
+ * arrival, or by latest departure if `query.isArriveBy`.
+ */
+export function findJourneys(network: BidirectionalNetwork, query: RouterQuery): Journey[] {
+  const { accessWalks, egressWalks, timeSec } = query;
+  const forwardSpace = createSearchSpace(network.forward, accessWalks, egressWalks, query);
+  const backwardSpace = createSearchSpace(network.backward, egressWalks, accessWalks, query);
+  if (!query.isArriveBy) return findOptions(forwardSpace, backwardSpace, timeSec, query);
+
+  const mirroredOptions = findOptions(backwardSpace, forwardSpace, mirrorTime(timeSec), query);
+  return mirroredOptions.map((journey) => mirrorJourney(network.backward, journey));
+}
+
+function createSearchSpace(
+  network: Network,
+  accessWalks: StopWalk[],
+  egressWalks: StopWalk[],
+  { excludedLineIndexes }: RouterQuery,
+): SearchSpace {
+  const lowerBoundsSec = computeLowerBounds(network, egressWalks);
+  return { network, accessWalks, egressWalks, lowerBoundsSec, excludedLineIndexes };
+}
+
+/** Finds the fastest journey and those with fewer rides, then the fastest of each next departure. */
+function findOptions(
+  space: SearchSpace,
+  oppositeSpace: SearchSpace,
+  startSec: number,
+  { directWalkSec, optionCount }: RouterQuery,
+): Journey[] {
+  const walk = directWalkSec === undefined ? undefined : createWalk(startSec, directWalkSec);
+  const latestArrivalSec = startSec + SEARCH_HORIZON_SEC;
+  const candidates: Journey[] = [];
+  let departureSec = startSec;
+
+  for (let searchIndex = 0; searchIndex < optionCount; searchIndex++) {
+    const slackSec = searchIndex === 0 && optionCount > 1 ? FEWER_RIDES_SLACK_SEC : 0;
+    const journeys = findParetoJourneys(space, { departureSec, latestArrivalSec, slackSec }).map(
+      (journey) => postponeDeparture(oppositeSpace, journey),
+    );
+    candidates.push(...journeys);
+    if (journeys.length === 0 || selectOptions(candidates, walk).length >= optionCount) break;
+    departureSec = journeys[0].departureSec + NEXT_DEPARTURE_GAP_SEC;
+  }
+  return selectOptions(candidates, walk).slice(0, optionCount);
+}
+
+function createWalk(departureSec: number, durationSec: number): Journey {
+  const arrivalSec = departureSec + durationSec;
+  return { departureSec, arrivalSec, rides: [], walksSec: [durationSec] };
+}
