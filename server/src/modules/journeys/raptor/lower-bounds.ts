@@ -1,28 +1,38 @@
-import FlatQueue from 'flatqueue';
-
 import { buildGraph, EdgeList, getNodeCount, simplifyGraph, visitEdges } from './graph.js';
 import type { Graph } from './graph.js';
 import { UNREACHED_SEC, type Network, type Route, type Schedule } from './network.js';
 import type { StopWalk } from './network.js';
 
+const BUCKET_WIDTH_SEC = 60;
+
 /**
- * Returns, by stop, a duration that no journey from that stop to the destination can beat:
- * Dijkstra's algorithm over stations, with the fastest trip of each hop and no waiting.
+ * Returns, by stop, a duration that no journey from that stop to the destination can beat: the
+ * shortest path between stations, with the fastest trip of each hop and no waiting. Stations are
+ * visited by buckets of duration (Dial's algorithm), and again whenever their bound improves.
  */
 export function computeLowerBounds(network: Network, egressWalks: StopWalk[]): Int32Array {
   const { offsets, targets, weights } = network.stationPredecessors;
-  const boundsSec = new Int32Array(getNodeCount(network.stationPredecessors)).fill(UNREACHED_SEC);
-  const queue = new FlatQueue<number>();
+  const stationCount = getNodeCount(network.stationPredecessors);
+  const boundsSec = new Int32Array(stationCount).fill(UNREACHED_SEC);
+  const isVisited = new Uint8Array(stationCount);
+  const buckets: number[][] = [];
   const relaxStation = (station: number, durationSec: number): void => {
     if (durationSec >= boundsSec[station]) return;
     boundsSec[station] = durationSec;
-    queue.push(station, durationSec);
+    isVisited[station] = 0;
+    const bucketIndex = Math.floor(durationSec / BUCKET_WIDTH_SEC);
+    while (buckets.length <= bucketIndex) buckets.push([]);
+    buckets[bucketIndex].push(station);
   };
 
   for (const walk of egressWalks) relaxStation(network.stopStations[walk.stop], walk.durationSec);
-  for (let station = queue.pop(); station !== undefined; station = queue.pop()) {
-    for (let edge = offsets[station]; edge < offsets[station + 1]; edge++) {
-      relaxStation(targets[edge], boundsSec[station] + weights[edge]);
+  for (const bucket of buckets) {
+    for (const station of bucket) {
+      if (isVisited[station]) continue;
+      isVisited[station] = 1;
+      for (let edge = offsets[station]; edge < offsets[station + 1]; edge++) {
+        relaxStation(targets[edge], boundsSec[station] + weights[edge]);
+      }
     }
   }
   return network.stopStations.map((station) => boundsSec[station]);

@@ -1,0 +1,79 @@
+import { secondsInMinute } from 'date-fns/constants';
+
+import { computeDistanceM } from '../../common/geo.js';
+import { computeWalkMin } from '../../common/walking.js';
+import { findNearbyPlatforms } from '../timetables/spatial-search.js';
+import { TRANSFER_FORBIDDEN, type Timetable } from '../timetables/timetable.js';
+import { buildGraph, EdgeList, reverseGraph, simplifyGraph, visitEdges } from './raptor/graph.js';
+import type { Graph } from './raptor/graph.js';
+import { forEachInSlices, runInNextSlice } from './time-slices.js';
+
+const TRANSFER_RADIUS_M = 300;
+/** Applies to every change of vehicle, at one platform too, whatever the feed says. */
+const MIN_TRANSFER_SEC = 60;
+/** Applies between two platforms when the feed gives no duration. */
+const MIN_ESTIMATED_TRANSFER_SEC = 120;
+
+export interface Footpaths {
+  stopStations: Int32Array;
+  forward: Graph;
+  backward: Graph;
+  betweenStations: Graph;
+}
+
+/** Links each platform to itself, to its station, to close platforms and as the feed says. */
+export async function buildFootpaths(timetable: Timetable): Promise<Footpaths> {
+  const { platforms, stations } = timetable;
+  const stopStations = Int32Array.from(platforms, (platform) => platform.stationIndex);
+  const feedTransfers = await runInNextSlice(() => indexFeedTransfers(timetable));
+  const edges = new EdgeList();
+  await forEachInSlices(platforms.length, (from) => {
+    for (const [to, durationSec] of listTransfers(timetable, feedTransfers, from)) {
+      edges.add(from, to, durationSec);
+    }
+  });
+
+  const forward = await runInNextSlice(() => buildGraph(platforms.length, edges));
+  const backward = await runInNextSlice(() => reverseGraph(forward));
+  const betweenStations = await runInNextSlice(() => {
+    const stationEdges = new EdgeList();
+    visitEdges(forward, (from, to, durationSec) =>
+      stationEdges.add(stopStations[from], stopStations[to], durationSec),
+    );
+    return simplifyGraph(buildGraph(stations.length, stationEdges));
+  });
+  return { stopStations, forward, backward, betweenStations };
+}
+
+function indexFeedTransfers({ platforms, transfers }: Timetable): Graph {
+  const edges = new EdgeList();
+  transfers.fromPlatformIndexes.forEach((from, index) =>
+    edges.add(from, transfers.toPlatformIndexes[index], transfers.durationsSec[index]),
+  );
+  return buildGraph(platforms.length, edges);
+}
+
+/** Returns the transfer duration by target platform. The feed overrides an estimate. */
+function listTransfers(timetable: Timetable, feedTransfers: Graph, from: number): Map<number, number> {
+  const platform = timetable.platforms[from];
+  const neighbours = [
+    ...timetable.stations[platform.stationIndex].platformIndexes,
+    ...findNearbyPlatforms(timetable, platform, TRANSFER_RADIUS_M).map((match) => match.index),
+  ];
+  const durationsSec = new Map(neighbours.map((to) => [to, estimateTransferSec(timetable, from, to)]));
+
+  for (let edge = feedTransfers.offsets[from]; edge < feedTransfers.offsets[from + 1]; edge++) {
+    const to = feedTransfers.targets[edge];
+    const feedSec = feedTransfers.weights[edge];
+    if (feedSec === TRANSFER_FORBIDDEN) durationsSec.delete(to);
+    else if (feedSec >= 0) durationsSec.set(to, Math.max(feedSec, MIN_TRANSFER_SEC));
+    else durationsSec.set(to, estimateTransferSec(timetable, from, to));
+  }
+  return durationsSec;
+}
+
+function estimateTransferSec({ platforms }: Timetable, from: number, to: number): number {
+  if (from === to) return MIN_TRANSFER_SEC;
+  const walkMin = computeWalkMin(computeDistanceM(platforms[from], platforms[to]));
+  return Math.max(walkMin * secondsInMinute, MIN_ESTIMATED_TRANSFER_SEC);
+}

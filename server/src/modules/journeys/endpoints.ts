@@ -1,0 +1,54 @@
+import { secondsInMinute } from 'date-fns/constants';
+
+import { ApiError } from '../../common/api-error.js';
+import { computeDistanceM, type Point } from '../../common/geo.js';
+import { computeWalkMin } from '../../common/walking.js';
+import { findNearbyPlatforms } from '../timetables/spatial-search.js';
+import { findStation } from '../timetables/timetable-queries.js';
+import type { Station, Timetable } from '../timetables/timetable.js';
+import type { StopWalk } from './raptor/network.js';
+
+const ACCESS_RADIUS_M = 1000;
+/** Used when no platform lies within ACCESS_RADIUS_M. */
+const EXTENDED_ACCESS_RADIUS_M = 2500;
+const MAX_DIRECT_WALK_SEC = 60 * secondsInMinute;
+
+/** The origin or the destination of a journey. */
+export interface Endpoint extends Point {
+  station: Station | undefined;
+}
+
+export function resolveEndpoint(timetable: Timetable, location: string | Point): Endpoint {
+  if (typeof location !== 'string') return { ...location, station: undefined };
+  const station = findStation(timetable, location);
+  if (!station) {
+    throw new ApiError('UNKNOWN_STOP', `stop ${location} is not in ${timetable.networkId}`);
+  }
+  return { lat: station.lat, lng: station.lng, station };
+}
+
+/** Lists the platforms within walking distance. Those of the endpoint's own station take no time. */
+export function listStopWalks(timetable: Timetable, endpoint: Endpoint): StopWalk[] {
+  const ownPlatformIndexes = endpoint.station?.platformIndexes ?? [];
+  const closeMatches = findNearbyPlatforms(timetable, endpoint, ACCESS_RADIUS_M);
+  const matches =
+    closeMatches.length > 0
+      ? closeMatches
+      : findNearbyPlatforms(timetable, endpoint, EXTENDED_ACCESS_RADIUS_M);
+  return [
+    ...ownPlatformIndexes.map((stop) => ({ stop, durationSec: 0 })),
+    ...matches
+      .filter(({ index }) => !ownPlatformIndexes.includes(index))
+      .map(({ index, distanceM }) => ({ stop: index, durationSec: computeWalkSec(distanceM) })),
+  ];
+}
+
+/** Returns undefined when the walk is too long to offer. */
+export function computeDirectWalkSec(origin: Endpoint, destination: Endpoint): number | undefined {
+  const walkSec = computeWalkSec(computeDistanceM(origin, destination));
+  return walkSec <= MAX_DIRECT_WALK_SEC ? walkSec : undefined;
+}
+
+function computeWalkSec(distanceM: number): number {
+  return computeWalkMin(distanceM) * secondsInMinute;
+}
