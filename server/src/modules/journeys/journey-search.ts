@@ -1,0 +1,55 @@
+import { ApiError } from '../../common/api-error.js';
+import type { RealtimeState } from '../realtime/realtime-state.js';
+import { findLine } from '../timetables/timetable-queries.js';
+import type { Timetable } from '../timetables/timetable.js';
+import { getDayNetwork, type DayNetwork } from './day-network.js';
+import { computeDirectWalkSec, listStopWalks, resolveEndpoint } from './endpoints.js';
+import type { Endpoint } from './endpoints.js';
+import type { JourneyQuery } from './journey-schemas.js';
+import type { RouterQuery } from './raptor/router.js';
+
+const OPTION_COUNT = 4;
+
+/** A request, translated to the router's indexes and times. */
+export interface JourneySearch {
+  network: DayNetwork;
+  origin: Endpoint;
+  destination: Endpoint;
+  routerQuery: RouterQuery;
+  now: Date;
+}
+
+export async function prepareSearch(
+  timetable: Timetable,
+  realtime: RealtimeState,
+  query: JourneyQuery,
+  now: Date,
+): Promise<JourneySearch> {
+  const origin = resolveEndpoint(timetable, query.from);
+  const destination = resolveEndpoint(timetable, query.to);
+  const excludedLineIndexes = resolveLineIndexes(timetable, query.excludedLineIds ?? []);
+  const instant = query.arriveBy ?? query.departAt ?? now;
+  const network = await getDayNetwork(timetable, realtime, instant);
+
+  const isArriveBy = query.arriveBy !== undefined;
+  const exactTimeSec = (instant.getTime() - network.originMs) / 1000;
+  const routerQuery = {
+    accessWalks: listStopWalks(timetable, origin),
+    egressWalks: listStopWalks(timetable, destination),
+    directWalkSec: computeDirectWalkSec(origin, destination),
+    timeSec: isArriveBy ? Math.floor(exactTimeSec) : Math.ceil(exactTimeSec),
+    isArriveBy,
+    excludedLineIndexes,
+    optionCount: OPTION_COUNT,
+  };
+  return { network, origin, destination, routerQuery, now };
+}
+
+/** A retired line is valid and has no index. */
+function resolveLineIndexes(timetable: Timetable, lineIds: string[]): Set<number> {
+  const unknownLineId = lineIds.find((lineId) => !findLine(timetable, lineId));
+  if (unknownLineId) {
+    throw new ApiError('UNKNOWN_LINE', `line ${unknownLineId} is not in ${timetable.networkId}`);
+  }
+  return new Set(lineIds.flatMap((lineId) => timetable.lineIndexById.get(lineId) ?? []));
+}

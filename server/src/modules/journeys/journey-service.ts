@@ -1,0 +1,54 @@
+import type { CoreContext } from '../../context.js';
+import { getDepartureStatus } from '../departures/departure-service.js';
+import type { Report } from '../reports/report-schemas.js';
+import { findDetour } from './find-detour.js';
+import type { JourneyList, JourneyQuery, JourneyResponse } from './journey-schemas.js';
+import { prepareSearch, type JourneySearch } from './journey-search.js';
+import type { Journey } from './raptor/network.js';
+import { findJourneys } from './raptor/router.js';
+import { countClockMinutes, serializeJourney } from './serialize-journey.js';
+
+export async function searchJourneys(context: CoreContext, query: JourneyQuery): Promise<JourneyList> {
+  const timetable = context.timetables.get(query.network);
+  const realtime = context.realtime.get(timetable);
+  const search = await prepareSearch(timetable, realtime, query, context.clock.getNow());
+  const activeReports = await context.liveReports.listActive(query.network);
+  const reports = activeReports.map(({ report }) => report);
+  return { items: listOptions(search, reports), ...getDepartureStatus(context, query.network) };
+}
+
+/** Returns the best option, then the way round its disruptions if there is one, then the others. */
+export function listOptions(search: JourneySearch, reports: Report[]): JourneyResponse[] {
+  const { network, routerQuery } = search;
+  const journeys = findJourneys(network, routerQuery);
+  if (journeys.length === 0) return [];
+
+  const hasExclusions = routerQuery.excludedLineIndexes.size > 0;
+  const baseline = hasExclusions ? findBestOnAllLines(search) : journeys[0];
+  const options = journeys.map((journey) => ({
+    ...serializeJourney(search, journey),
+    extraMin: hasExclusions ? countExtraMinutes(search, journey, baseline) : null,
+  }));
+  const detour = findDetour(search, journeys[0], reports);
+  if (!detour) return options;
+
+  const detourOption = {
+    ...serializeJourney(search, detour.journey),
+    avoidedLineIds: [...detour.avoidedLineIndexes].map((index) => network.timetable.lines[index].id),
+    extraMin: countExtraMinutes(search, detour.journey, baseline),
+  };
+  const [bestOption, ...otherOptions] = options;
+  return [bestOption, detourOption, ...otherOptions.filter(({ id }) => id !== detourOption.id)];
+}
+
+/** Call only after a search with exclusions found a journey: this one then finds one too. */
+function findBestOnAllLines({ network, routerQuery }: JourneySearch): Journey {
+  const query = { ...routerQuery, excludedLineIndexes: new Set<number>(), optionCount: 1 };
+  return findJourneys(network, query)[0];
+}
+
+function countExtraMinutes(search: JourneySearch, journey: Journey, baseline: Journey): number {
+  return search.routerQuery.isArriveBy
+    ? countClockMinutes(journey.departureSec, baseline.departureSec)
+    : countClockMinutes(baseline.arrivalSec, journey.arrivalSec);
+}
