@@ -66,10 +66,18 @@ function listTransfers(timetable: Timetable, feedTransfers: Graph, from: number)
     const to = feedTransfers.targets[edge];
     const feedSec = feedTransfers.weights[edge];
     if (feedSec === TRANSFER_FORBIDDEN) durationsSec.delete(to);
-    else if (feedSec >= 0) durationsSec.set(to, Math.max(feedSec, MIN_TRANSFER_SEC));
+    else if (feedSec >= 0) durationsSec.set(to, roundFeedTransfer(feedSec));
     else durationsSec.set(to, estimateTransferSec(timetable, from, to));
   }
   return durationsSec;
+}
+
+/**
+ * Feeds give transfers to the second but most departures to the minute. Rounding up would refuse
+ * a timed 3-minute connection over a walk of 190 s, so only whole minutes count.
+ */
+function roundFeedTransfer(durationSec: number): number {
+  return Math.max(durationSec - (durationSec % secondsInMinute), MIN_TRANSFER_SEC);
 }
 
 function estimateTransferSec({ platforms }: Timetable, from: number, to: number): number {

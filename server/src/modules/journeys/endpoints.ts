@@ -6,6 +6,7 @@ import { computeWalkMin } from '../../common/walking.js';
 import { findNearbyPlatforms } from '../timetables/spatial-search.js';
 import { findStation } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
+import type { Graph } from './raptor/graph.js';
 import type { StopWalk } from './raptor/network.js';
 
 const ACCESS_RADIUS_M = 1000;
@@ -27,20 +28,26 @@ export function resolveEndpoint(timetable: Timetable, location: string | Point):
   return { lat: station.lat, lng: station.lng, station };
 }
 
-/** Lists the platforms within walking distance. Those of the endpoint's own station take no time. */
-export function listStopWalks(timetable: Timetable, endpoint: Endpoint): StopWalk[] {
-  const ownPlatformIndexes = endpoint.station?.platformIndexes ?? [];
+/**
+ * Lists the platforms within walking distance. Those of the endpoint's own station take no time,
+ * and those that one of its `footpaths` leads to take no longer than that transfer.
+ */
+export function listStopWalks(timetable: Timetable, footpaths: Graph, endpoint: Endpoint): StopWalk[] {
   const closeMatches = findNearbyPlatforms(timetable, endpoint, ACCESS_RADIUS_M);
   const matches =
     closeMatches.length > 0
       ? closeMatches
       : findNearbyPlatforms(timetable, endpoint, EXTENDED_ACCESS_RADIUS_M);
-  return [
-    ...ownPlatformIndexes.map((stop) => ({ stop, durationSec: 0 })),
-    ...matches
-      .filter(({ index }) => !ownPlatformIndexes.includes(index))
-      .map(({ index, distanceM }) => ({ stop: index, durationSec: computeWalkSec(distanceM) })),
-  ];
+  const durationsSec = new Map(matches.map((match) => [match.index, computeWalkSec(match.distanceM)]));
+
+  for (const ownStop of endpoint.station?.platformIndexes ?? []) {
+    durationsSec.set(ownStop, 0);
+    for (let edge = footpaths.offsets[ownStop]; edge < footpaths.offsets[ownStop + 1]; edge++) {
+      const stop = footpaths.targets[edge];
+      durationsSec.set(stop, Math.min(footpaths.weights[edge], durationsSec.get(stop) ?? Infinity));
+    }
+  }
+  return [...durationsSec].map(([stop, durationSec]) => ({ stop, durationSec }));
 }
 
 /** Returns undefined when the walk is too long to offer. */

@@ -34,8 +34,8 @@ export async function prepareSearch(
   const isArriveBy = query.arriveBy !== undefined;
   const exactTimeSec = (instant.getTime() - network.originMs) / 1000;
   const routerQuery = {
-    accessWalks: listStopWalks(timetable, origin),
-    egressWalks: listStopWalks(timetable, destination),
+    accessWalks: listStopWalks(timetable, network.forward.footpaths, origin),
+    egressWalks: listStopWalks(timetable, network.backward.footpaths, destination),
     directWalkSec: computeDirectWalkSec(origin, destination),
     timeSec: isArriveBy ? Math.floor(exactTimeSec) : Math.ceil(exactTimeSec),
     isArriveBy,

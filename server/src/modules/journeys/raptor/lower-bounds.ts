@@ -35,7 +35,11 @@ export function computeLowerBounds(network: Network, egressWalks: StopWalk[]): I
       }
     }
   }
-  return network.stopStations.map((station) => boundsSec[station]);
+  const stopBoundsSec = new Int32Array(network.stopStations.length);
+  for (let stop = 0; stop < stopBoundsSec.length; stop++) {
+    stopBoundsSec[stop] = boundsSec[network.stopStations[stop]];
+  }
+  return stopBoundsSec;
 }
 
 /** Links the stations that a hop or a footpath connects, by the shortest duration of any. */

@@ -2,18 +2,25 @@ import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 
 import { mirrorJourney, mirrorTime } from './mirror.js';
 import { UNREACHED_SEC, type Journey } from './network.js';
-import { runRounds, type SearchSpace } from './rounds.js';
+import { runRounds, type SearchResult } from './rounds.js';
+import type { SearchSpace, StopTimes } from './search-state.js';
 
 const MAX_RIDE_COUNT = 6;
 
 /**
  * Lower bounds prune only against an arrival limit, so a search starts with a tight limit and
- * widens it when nothing arrives in time. These values affect speed, never the result.
+ * widens it when nothing arrives in time. These values affect the speed, never the arrival.
  */
 const DURATION_ESTIMATES = [
-  { lowerBoundFactor: 1.5, marginSec: 20 * secondsInMinute },
-  { lowerBoundFactor: 2, marginSec: 1.5 * secondsInHour },
+  { lowerBoundFactor: 2, marginSec: 40 * secondsInMinute },
+  { lowerBoundFactor: 3, marginSec: 2 * secondsInHour },
 ];
+
+/** The same origin and destination, seen from both directions of time. */
+export interface SearchSpaces {
+  main: SearchSpace;
+  opposite: SearchSpace;
+}
 
 export interface ParetoQuery {
   departureSec: number;
@@ -22,22 +29,22 @@ export interface ParetoQuery {
   slackSec: number;
 }
 
-/** Returns the earliest arrival for each useful number of rides, the fastest first. */
-export function findParetoJourneys(space: SearchSpace, query: ParetoQuery): Journey[] {
+/** Returns the best journey for each useful number of rides, the fastest first. */
+export function findParetoJourneys(spaces: SearchSpaces, query: ParetoQuery): Journey[] {
   const { departureSec, slackSec } = query;
-  const searchUntil = (limitSec: number): Journey[] => {
+  const searchUntil = (limitSec: number): SearchResult => {
     const latestArrivalSec = Math.min(limitSec, query.latestArrivalSec);
-    const limits = { departureSec, latestArrivalSec, maxRideCount: MAX_RIDE_COUNT };
-    return runRounds(space, limits).reverse();
+    return runRounds(spaces.main, { departureSec, latestArrivalSec, maxRideCount: MAX_RIDE_COUNT });
   };
 
-  for (const limitSec of listArrivalLimits(space, query)) {
-    const journeys = searchUntil(limitSec);
-    if (journeys.length === 0) continue;
-    const usefulLimitSec = journeys[0].arrivalSec + slackSec;
-    return usefulLimitSec <= limitSec
-      ? journeys.filter((journey) => journey.arrivalSec <= usefulLimitSec)
-      : searchUntil(usefulLimitSec);
+  for (const limitSec of listArrivalLimits(spaces.main, query)) {
+    const result = searchUntil(limitSec);
+    if (result.journeys.length === 0) continue;
+    const usefulLimitSec = result.journeys[0].arrivalSec + slackSec;
+    const { journeys, stopTimes } = usefulLimitSec <= limitSec ? result : searchUntil(usefulLimitSec);
+    return journeys
+      .filter((journey) => journey.arrivalSec <= usefulLimitSec)
+      .map((journey) => postponeDeparture(spaces.opposite, journey, stopTimes));
   }
   return [];
 }
@@ -59,12 +66,13 @@ function listArrivalLimits(space: SearchSpace, query: ParetoQuery): number[] {
  * RAPTOR boards the first vehicle, even if the rider then waits at a transfer. A search back from
  * the arrival finds the latest departure with the same arrival and no more rides.
  */
-export function postponeDeparture(oppositeSpace: SearchSpace, journey: Journey): Journey {
-  const mirroredJourneys = runRounds(oppositeSpace, {
+function postponeDeparture(space: SearchSpace, journey: Journey, stopTimes: StopTimes): Journey {
+  const { journeys } = runRounds(space, {
     departureSec: mirrorTime(journey.arrivalSec),
     latestArrivalSec: mirrorTime(journey.departureSec),
     maxRideCount: journey.rides.length,
+    oppositeTimes: stopTimes,
   });
-  // The mirror of `journey` satisfies these limits, so the result is never empty.
-  return mirrorJourney(oppositeSpace.network, mirroredJourneys[mirroredJourneys.length - 1]);
+  // The mirror of `journey` satisfies these limits, so `journeys` is never empty.
+  return mirrorJourney(space.network, journeys[0]);
 }

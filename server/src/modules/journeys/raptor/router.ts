@@ -2,15 +2,17 @@ import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 
 import { computeLowerBounds } from './lower-bounds.js';
 import { mirrorJourney, mirrorTime } from './mirror.js';
-import type { BidirectionalNetwork, Journey, Network, StopWalk } from './network.js';
+import type { BidirectionalNetwork, Journey, StopWalk } from './network.js';
 import { selectOptions } from './options.js';
-import { findParetoJourneys, postponeDeparture } from './pareto-search.js';
-import type { SearchSpace } from './rounds.js';
+import { findParetoJourneys, type SearchSpaces } from './pareto-search.js';
+import type { SearchSpace } from './search-state.js';
 
 /** How far from the requested time a journey may end: a late evening reaches the next morning. */
 export const SEARCH_HORIZON_SEC = 18 * secondsInHour;
 const FEWER_RIDES_SLACK_SEC = 15 * secondsInMinute;
 const NEXT_DEPARTURE_GAP_SEC = secondsInMinute;
+
+type UnboundedSpace = Omit<SearchSpace, 'lowerBoundsSec'>;
 
 export interface RouterQuery {
   accessWalks: StopWalk[];
@@ -30,29 +32,32 @@ export interface RouterQuery {
  * arrival, or by latest departure if `query.isArriveBy`.
  */
 export function findJourneys(network: BidirectionalNetwork, query: RouterQuery): Journey[] {
-  const { accessWalks, egressWalks, timeSec } = query;
-  const forwardSpace = createSearchSpace(network.forward, accessWalks, egressWalks, query);
-  const backwardSpace = createSearchSpace(network.backward, egressWalks, accessWalks, query);
-  if (!query.isArriveBy) return findOptions(forwardSpace, backwardSpace, timeSec, query);
+  const { accessWalks, egressWalks, excludedLineIndexes, timeSec } = query;
+  const forward = { network: network.forward, accessWalks, egressWalks, excludedLineIndexes };
+  const backward = {
+    network: network.backward,
+    accessWalks: egressWalks,
+    egressWalks: accessWalks,
+    excludedLineIndexes,
+  };
+  if (!query.isArriveBy) return findOptions(createSearchSpaces(forward, backward), timeSec, query);
 
-  const mirroredOptions = findOptions(backwardSpace, forwardSpace, mirrorTime(timeSec), query);
-  return mirroredOptions.map((journey) => mirrorJourney(network.backward, journey));
+  const options = findOptions(createSearchSpaces(backward, forward), mirrorTime(timeSec), query);
+  return options.map((journey) => mirrorJourney(network.backward, journey));
 }
 
-function createSearchSpace(
-  network: Network,
-  accessWalks: StopWalk[],
-  egressWalks: StopWalk[],
-  { excludedLineIndexes }: RouterQuery,
-): SearchSpace {
-  const lowerBoundsSec = computeLowerBounds(network, egressWalks);
-  return { network, accessWalks, egressWalks, lowerBoundsSec, excludedLineIndexes };
+/** The opposite search needs no lower bounds: the times of the main one confine it. */
+function createSearchSpaces(main: UnboundedSpace, opposite: UnboundedSpace): SearchSpaces {
+  const lowerBoundsSec = computeLowerBounds(main.network, main.egressWalks);
+  return {
+    main: { ...main, lowerBoundsSec },
+    opposite: { ...opposite, lowerBoundsSec: new Int32Array(lowerBoundsSec.length) },
+  };
 }
 
 /** Finds the fastest journey and those with fewer rides, then the fastest of each next departure. */
 function findOptions(
-  space: SearchSpace,
-  oppositeSpace: SearchSpace,
+  spaces: SearchSpaces,
   startSec: number,
   { directWalkSec, optionCount }: RouterQuery,
 ): Journey[] {
@@ -63,9 +68,7 @@ function findOptions(
 
   for (let searchIndex = 0; searchIndex < optionCount; searchIndex++) {
     const slackSec = searchIndex === 0 && optionCount > 1 ? FEWER_RIDES_SLACK_SEC : 0;
-    const journeys = findParetoJourneys(space, { departureSec, latestArrivalSec, slackSec }).map(
-      (journey) => postponeDeparture(oppositeSpace, journey),
-    );
+    const journeys = findParetoJourneys(spaces, { departureSec, latestArrivalSec, slackSec });
     candidates.push(...journeys);
     if (journeys.length === 0 || selectOptions(candidates, walk).length >= optionCount) break;
     departureSec = journeys[0].departureSec + NEXT_DEPARTURE_GAP_SEC;
