@@ -9,6 +9,7 @@ import { healthRoutes } from './modules/health/health-routes.js';
 import { packRoutes } from './modules/packs/pack-routes.js';
 import { trafficMessageRoutes } from './modules/traffic-messages/traffic-messages-routes.js';
 import { userRoutes } from './modules/users/user-routes.js';
+import { journeyRoutes } from './modules/journeys/journey-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
 import { locationRoutes } from './modules/locations/location-routes.js';
 import { networkRoutes } from './modules/networks/network-routes.js';
@@ -28,6 +29,7 @@ apiRoutes.route('/', lineRoutes);
 apiRoutes.route('/', stopRoutes);
 apiRoutes.route('/', locationRoutes);
 apiRoutes.route('/', departureRoutes);
+apiRoutes.route('/', journeyRoutes);
 apiRoutes.route('/', alertRoutes);
 apiRoutes.route('/', trafficMessageRoutes);
 // Before reportRoutes, whose /reports/{id} also matches /reports/stream.

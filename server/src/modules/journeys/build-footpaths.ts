@@ -14,6 +14,12 @@ const MIN_TRANSFER_SEC = 60;
 /** Applies between two platforms when the feed gives no duration. */
 const MIN_ESTIMATED_TRANSFER_SEC = 120;
 
+/**
+ * Feeds give transfers to the second but most calls to the minute, so a walk of 190 s does not rule
+ * out a connection of 3 min. Being under 60 s, this changes nothing when all values are in minutes.
+ */
+const FEED_TRANSFER_TOLERANCE_SEC = 45;
+
 export interface Footpaths {
   stopStations: Int32Array;
   forward: Graph;
@@ -54,30 +60,32 @@ function indexFeedTransfers({ platforms, transfers }: Timetable): Graph {
 }
 
 /** Returns the transfer duration by target platform. The feed overrides an estimate. */
-function listTransfers(timetable: Timetable, feedTransfers: Graph, from: number): Map<number, number> {
+function listTransfers(
+  timetable: Timetable,
+  feedTransfers: Graph,
+  from: number,
+): Map<number, number> {
   const platform = timetable.platforms[from];
   const neighbours = [
     ...timetable.stations[platform.stationIndex].platformIndexes,
     ...findNearbyPlatforms(timetable, platform, TRANSFER_RADIUS_M).map((match) => match.index),
   ];
-  const durationsSec = new Map(neighbours.map((to) => [to, estimateTransferSec(timetable, from, to)]));
+  const durationsSec = new Map(
+    neighbours.map((to) => [to, estimateTransferSec(timetable, from, to)]),
+  );
 
   for (let edge = feedTransfers.offsets[from]; edge < feedTransfers.offsets[from + 1]; edge++) {
     const to = feedTransfers.targets[edge];
     const feedSec = feedTransfers.weights[edge];
     if (feedSec === TRANSFER_FORBIDDEN) durationsSec.delete(to);
-    else if (feedSec >= 0) durationsSec.set(to, roundFeedTransfer(feedSec));
+    else if (feedSec >= 0) durationsSec.set(to, applyTolerance(feedSec));
     else durationsSec.set(to, estimateTransferSec(timetable, from, to));
   }
   return durationsSec;
 }
 
-/**
- * Feeds give transfers to the second but most departures to the minute. Rounding up would refuse
- * a timed 3-minute connection over a walk of 190 s, so only whole minutes count.
- */
-function roundFeedTransfer(durationSec: number): number {
-  return Math.max(durationSec - (durationSec % secondsInMinute), MIN_TRANSFER_SEC);
+function applyTolerance(feedSec: number): number {
+  return Math.max(feedSec - FEED_TRANSFER_TOLERANCE_SEC, MIN_TRANSFER_SEC);
 }
 
 function estimateTransferSec({ platforms }: Timetable, from: number, to: number): number {

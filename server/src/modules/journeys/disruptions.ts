@@ -52,7 +52,8 @@ export function listDisruptedLineIndexes(
 ): number[] {
   return journey.rides
     .filter(
-      (ride) => findRideSeverity(network, ride) === 'blocking' || hasIncident(network, ride, reports),
+      (ride) =>
+        findRideSeverity(network, ride) === 'blocking' || hasIncident(network, ride, reports),
     )
     .map((ride) => getRideLineIndex(network, ride));
 }

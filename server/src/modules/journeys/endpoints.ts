@@ -32,19 +32,26 @@ export function resolveEndpoint(timetable: Timetable, location: string | Point):
  * Lists the platforms within walking distance. Those of the endpoint's own station take no time,
  * and those that one of its `footpaths` leads to take no longer than that transfer.
  */
-export function listStopWalks(timetable: Timetable, footpaths: Graph, endpoint: Endpoint): StopWalk[] {
+export function listStopWalks(
+  timetable: Timetable,
+  footpaths: Graph,
+  endpoint: Endpoint,
+): StopWalk[] {
   const closeMatches = findNearbyPlatforms(timetable, endpoint, ACCESS_RADIUS_M);
   const matches =
     closeMatches.length > 0
       ? closeMatches
       : findNearbyPlatforms(timetable, endpoint, EXTENDED_ACCESS_RADIUS_M);
-  const durationsSec = new Map(matches.map((match) => [match.index, computeWalkSec(match.distanceM)]));
+  const durationsSec = new Map(
+    matches.map((match) => [match.index, computeWalkSec(match.distanceM)]),
+  );
 
   for (const ownStop of endpoint.station?.platformIndexes ?? []) {
     durationsSec.set(ownStop, 0);
     for (let edge = footpaths.offsets[ownStop]; edge < footpaths.offsets[ownStop + 1]; edge++) {
       const stop = footpaths.targets[edge];
-      durationsSec.set(stop, Math.min(footpaths.weights[edge], durationsSec.get(stop) ?? Infinity));
+      const transferSec = Math.ceil(footpaths.weights[edge] / secondsInMinute) * secondsInMinute;
+      durationsSec.set(stop, Math.min(transferSec, durationsSec.get(stop) ?? Infinity));
     }
   }
   return [...durationsSec].map(([stop, durationSec]) => ({ stop, durationSec }));

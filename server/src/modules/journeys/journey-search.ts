@@ -1,5 +1,5 @@
 import { ApiError } from '../../common/api-error.js';
-import type { RealtimeState } from '../realtime/realtime-state.js';
+import type { DepartureSnapshot } from '../departures/departure-snapshot.js';
 import { findLine } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
 import { getDayNetwork, type DayNetwork } from './day-network.js';
@@ -12,19 +12,18 @@ const OPTION_COUNT = 4;
 
 /** A request, translated to the router's indexes and times. */
 export interface JourneySearch {
+  snapshot: DepartureSnapshot;
   network: DayNetwork;
   origin: Endpoint;
   destination: Endpoint;
   routerQuery: RouterQuery;
-  now: Date;
 }
 
 export async function prepareSearch(
-  timetable: Timetable,
-  realtime: RealtimeState,
+  snapshot: DepartureSnapshot,
   query: JourneyQuery,
-  now: Date,
 ): Promise<JourneySearch> {
+  const { timetable, realtime, now } = snapshot;
   const origin = resolveEndpoint(timetable, query.from);
   const destination = resolveEndpoint(timetable, query.to);
   const excludedLineIndexes = resolveLineIndexes(timetable, query.excludedLineIds ?? []);
@@ -42,7 +41,7 @@ export async function prepareSearch(
     excludedLineIndexes,
     optionCount: OPTION_COUNT,
   };
-  return { network, origin, destination, routerQuery, now };
+  return { snapshot, network, origin, destination, routerQuery };
 }
 
 /** A retired line is valid and has no index. */

@@ -1,5 +1,6 @@
 import type { CoreContext } from '../../context.js';
-import { getDepartureStatus } from '../departures/departure-service.js';
+import { getDepartureSnapshot } from '../departures/departure-snapshot.js';
+import { toDepartureStatus } from '../departures/to-departure.js';
 import type { Report } from '../reports/report-schemas.js';
 import { findDetour } from './find-detour.js';
 import type { JourneyList, JourneyQuery, JourneyResponse } from './journey-schemas.js';
@@ -8,13 +9,15 @@ import type { Journey } from './raptor/network.js';
 import { findJourneys } from './raptor/router.js';
 import { countClockMinutes, serializeJourney } from './serialize-journey.js';
 
-export async function searchJourneys(context: CoreContext, query: JourneyQuery): Promise<JourneyList> {
-  const timetable = context.timetables.get(query.network);
-  const realtime = context.realtime.get(timetable);
-  const search = await prepareSearch(timetable, realtime, query, context.clock.getNow());
+export async function searchJourneys(
+  context: CoreContext,
+  query: JourneyQuery,
+): Promise<JourneyList> {
+  const snapshot = getDepartureSnapshot(context, query.network);
+  const search = await prepareSearch(snapshot, query);
   const activeReports = await context.liveReports.listActive(query.network);
   const reports = activeReports.map(({ report }) => report);
-  return { items: listOptions(search, reports), ...getDepartureStatus(context, query.network) };
+  return { items: listOptions(search, reports), ...toDepartureStatus(snapshot) };
 }
 
 /** Returns the best option, then the way round its disruptions if there is one, then the others. */
@@ -34,7 +37,9 @@ export function listOptions(search: JourneySearch, reports: Report[]): JourneyRe
 
   const detourOption = {
     ...serializeJourney(search, detour.journey),
-    avoidedLineIds: [...detour.avoidedLineIndexes].map((index) => network.timetable.lines[index].id),
+    avoidedLineIds: [...detour.avoidedLineIndexes].map(
+      (index) => network.timetable.lines[index].id,
+    ),
     extraMin: countExtraMinutes(search, detour.journey, baseline),
   };
   const [bestOption, ...otherOptions] = options;

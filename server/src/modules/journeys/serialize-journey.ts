@@ -44,7 +44,9 @@ function serializeWalks(search: JourneySearch, journey: Journey, rideLegs: RideL
   const { network, origin, destination } = search;
   const startTimesSec = [
     journey.departureSec,
-    ...journey.rides.map((ride) => getTripArrivalSec(network.forward, ride.trip, ride.alightPosition)),
+    ...journey.rides.map((ride) =>
+      getTripArrivalSec(network.forward, ride.trip, ride.alightPosition),
+    ),
   ];
   const startPlaces = [serializeEndpoint(origin), ...rideLegs.map((leg) => leg.to)];
   const endPlaces = [...rideLegs.map((leg) => leg.from), serializeEndpoint(destination)];
@@ -58,11 +60,11 @@ function serializeWalks(search: JourneySearch, journey: Journey, rideLegs: RideL
   }));
 }
 
-function serializeRide({ network, now }: JourneySearch, ride: Ride): RideLeg {
+function serializeRide({ snapshot, network }: JourneySearch, ride: Ride): RideLeg {
   const { timetable, realtime, forward, tripIndexes, serviceDays } = network;
   const { boardPosition, alightPosition } = ride;
   const trip = getDatedTrip(timetable, realtime, tripIndexes[ride.trip], serviceDays[ride.trip]);
-  const departure = toDeparture(timetable, { trip, position: boardPosition }, { now });
+  const departure = toDeparture(snapshot, { trip, position: boardPosition });
   const calls = Array.from({ length: alightPosition - boardPosition + 1 }, (_, offset) => {
     const position = boardPosition + offset;
     return { position, place: serializePlatform(network, trip.pattern.platformIndexes[position]) };
@@ -97,7 +99,10 @@ function serializeRide({ network, now }: JourneySearch, ride: Ride): RideLeg {
   };
 }
 
-function serializePlatform({ timetable }: DayNetwork, platformIndex: number): JourneyPlace & { name: string } {
+function serializePlatform(
+  { timetable }: DayNetwork,
+  platformIndex: number,
+): JourneyPlace & { name: string } {
   const { id, name } = getPlatformStation(timetable, platformIndex);
   return { ...toPoint(timetable.platforms[platformIndex]), stopId: id, name };
 }
@@ -110,7 +115,11 @@ function toPoint({ lat, lng }: Point): Point {
   return { lat, lng };
 }
 
-function serializeTimeSpan(network: DayNetwork, departureSec: number, arrivalSec: number): TimeSpan {
+function serializeTimeSpan(
+  network: DayNetwork,
+  departureSec: number,
+  arrivalSec: number,
+): TimeSpan {
   return {
     departureAt: formatInstant(network, departureSec),
     arrivalAt: formatInstant(network, arrivalSec),

@@ -41,7 +41,8 @@ export function findParetoJourneys(spaces: SearchSpaces, query: ParetoQuery): Jo
     const result = searchUntil(limitSec);
     if (result.journeys.length === 0) continue;
     const usefulLimitSec = result.journeys[0].arrivalSec + slackSec;
-    const { journeys, stopTimes } = usefulLimitSec <= limitSec ? result : searchUntil(usefulLimitSec);
+    const { journeys, stopTimes } =
+      usefulLimitSec <= limitSec ? result : searchUntil(usefulLimitSec);
     return journeys
       .filter((journey) => journey.arrivalSec <= usefulLimitSec)
       .map((journey) => postponeDeparture(spaces.opposite, journey, stopTimes));
@@ -56,7 +57,9 @@ function listArrivalLimits(space: SearchSpace, query: ParetoQuery): number[] {
   );
   const estimatesSec = DURATION_ESTIMATES.map(
     ({ lowerBoundFactor, marginSec }) =>
-      query.departureSec + query.slackSec + Math.round(lowerBoundSec * lowerBoundFactor + marginSec),
+      query.departureSec +
+      query.slackSec +
+      Math.round(lowerBoundSec * lowerBoundFactor + marginSec),
   );
   const limitsSec = estimatesSec.filter((limitSec) => limitSec < query.latestArrivalSec);
   return [...limitsSec, query.latestArrivalSec];

@@ -83,7 +83,10 @@ function traverseRoute(state: SearchState, routeIndex: number, firstPosition: nu
 
     if (!state.isMarkedByPreviousRound(stop) || !canBoard[call]) continue;
     const earliestTrip = findEarliestTrip(network, route, position, readyTimesSec[stop], trip);
-    if (earliestTrip !== NO_TRIP && (earliestTrip !== trip || walksSec[stop] < walksSec[boardStop])) {
+    if (
+      earliestTrip !== NO_TRIP &&
+      (earliestTrip !== trip || walksSec[stop] < walksSec[boardStop])
+    ) {
       trip = earliestTrip;
       boardPosition = position;
       boardStop = stop;
