@@ -1,0 +1,91 @@
+import { differenceInMinutes } from 'date-fns';
+
+import { createAlert, listAlerts, listLaterDepartures } from './support/alerts';
+import { createEmail, expect, test } from './support/fixtures';
+import {
+  grantNotifications,
+  listLockScreenDepartures,
+  listNotifications,
+  tapNotification,
+} from './support/notifications';
+import { BELLECOUR } from './support/reports';
+
+const BELL_NAME = 'Me dire quand partir';
+
+test('check 7: a delay of 5 min moves the alert and its notification 5 min later', async ({
+  api,
+  openRider,
+}) => {
+  const [{ departureKey }] = await listLaterDepartures(api, 'lyon', 'lyon-bellecour');
+  const rider = await openRider({ email: createEmail(), position: BELLECOUR, path: '/alerts' });
+  const { page } = rider;
+  await page.clock.install();
+  await rider.goto(`/departures/${departureKey}`);
+  await expect(page.getByText(/min à pied/)).toBeVisible();
+  await page.getByRole('button', { name: BELL_NAME }).click();
+  await page.getByRole('button', { name: 'Activer les notifications' }).click();
+  await expect(page.getByText(/^Alerte réglée/)).toBeVisible();
+  const [alert] = await listAlerts(rider.api);
+  const [notification] = await listNotifications(page);
+
+  await api.post('/dev/feed/delay', { networkId: 'lyon', departureKey, delayMin: 5 });
+  await page.clock.fastForward('00:31');
+
+  const [shiftedAlert] = await listAlerts(rider.api);
+  expect(Date.parse(shiftedAlert!.notifyAt) - Date.parse(alert!.notifyAt)).toBe(300_000);
+  // The page's clock has gained 31 s on the server's, and the notification follows the page's.
+  await expect
+    .poll(async () =>
+      (await listNotifications(page)).map(({ fireAtMs }) =>
+        differenceInMinutes(fireAtMs, notification!.fireAtMs),
+      ),
+    )
+    .toEqual([5]);
+  await expect
+    .poll(() => listLockScreenDepartures(page))
+    .toMatchObject([{ delayText: `+${shiftedAlert!.departure.delayMin} min` }]);
+});
+
+test('check 8: a third bell opens the Paywall, and a purchase sets it', async ({
+  api,
+  openRider,
+}) => {
+  const [first, second, third] = await listLaterDepartures(api, 'lyon', 'lyon-bellecour');
+  const path = `/departures/${third.departureKey}`;
+  const rider = await openRider({ email: createEmail(), position: BELLECOUR, path });
+  const { page } = rider;
+  await grantNotifications(page);
+  await createAlert(rider.api, first);
+  await createAlert(rider.api, second);
+  await expect(page.getByText(/min à pied/)).toBeVisible();
+
+  await page.getByRole('button', { name: BELL_NAME }).click();
+
+  await expect(page.getByRole('heading', { name: 'Pépin Premium' })).toBeVisible();
+  expect(await listAlerts(rider.api)).toHaveLength(2);
+
+  await page.getByRole('button', { name: /^S’abonner/ }).click();
+
+  await expect(page.getByRole('button', { name: /^Annuler l’alerte de/ })).toBeVisible();
+  await expect.poll(() => listNotifications(page)).toHaveLength(3);
+});
+
+test('a cancelled departure notifies the rider, and a tap opens it', async ({ api, openRider }) => {
+  const [departure] = await listLaterDepartures(api, 'lyon', 'lyon-perrache');
+  const { departureKey } = departure;
+  const rider = await openRider({ email: createEmail(), path: '/alerts' });
+  const { page } = rider;
+  await grantNotifications(page);
+  await createAlert(rider.api, departure);
+  await page.reload();
+  await expect.poll(() => listNotifications(page)).toHaveLength(1);
+
+  await api.post('/dev/feed/cancel', { networkId: 'lyon', departureKey });
+  await page.reload();
+
+  await expect
+    .poll(() => listNotifications(page))
+    .toMatchObject([{ title: 'Départ supprimé', isDelivered: true }]);
+  await tapNotification(page, (await listNotifications(page))[0]!);
+  await expect(page).toHaveURL(`/departures/${departureKey}`);
+});
