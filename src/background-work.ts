@@ -1,4 +1,4 @@
-import { pollAlerts } from '@/components/alerts/synchronize-alerts';
+import { pollAlerts, synchronizeAlerts } from '@/components/alerts/synchronize-alerts';
 import { initializeApp } from '@/initialize-app';
 import { defineBackgroundTasks } from '@/services/background-tasks';
 import type { Services } from '@/services/services';
@@ -6,7 +6,7 @@ import type { Services } from '@/services/services';
 type BackgroundJob = (services: Services) => Promise<void>;
 
 /** Run when the OS allows it, at best every 15 minutes, signed in or not. */
-const PERIODIC_JOBS: BackgroundJob[] = [pollAlerts];
+const PERIODIC_JOBS: BackgroundJob[] = [synchronizeAlerts];
 
 async function runJobs(services: Services, jobs: BackgroundJob[]): Promise<void> {
   await initializeApp(services);

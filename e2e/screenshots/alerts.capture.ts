@@ -35,6 +35,7 @@ test('alerts', async ({ api, openRider }) => {
   await page.getByText('Déjà parti').scrollIntoViewIfNeeded();
   await rider.capture('alerts-cancelled-and-departed');
 
+  await page.waitForFunction(() => localStorage.getItem('pepin-queries')?.includes('departed'));
   await page.route('**/alerts', (route) =>
     route.request().isNavigationRequest() ? route.continue() : route.abort(),
   );

@@ -43,7 +43,7 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactElement {
         onPress={() => router.push(getDeparturePath(alert))}
         action={
           <IconButton
-            icon={isUpcoming ? 'bell-off-outline' : 'close'}
+            icon="close"
             label={t(isUpcoming ? 'bell.remove' : 'remove', { departure: summary })}
             color={colors.textSecondary}
             isLoading={isRemoving}

@@ -86,7 +86,8 @@ export async function pollAlerts(services: Services): Promise<void> {
   const state = queryClient.getQueryState(alertsQuery.queryKey);
   const lastResponseMs = Math.max(state?.dataUpdatedAt ?? 0, state?.errorUpdatedAt ?? 0);
   const isRecent = Math.abs(Date.now() - lastResponseMs) < MIN_POLL_INTERVAL_MS;
-  if (isRecent || !isSignedIn() || getCachedAlerts()?.length === 0) {
+  const hasNoAlert = state?.status === 'success' && state.data?.items.length === 0;
+  if (isRecent || hasNoAlert || !isSignedIn()) {
     await updateTracking(services);
     return;
   }

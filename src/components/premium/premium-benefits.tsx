@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Mascot } from '@/ui/drawings/mascot';
 import { PREMIUM_MASCOT_IDS } from '@/ui/drawings/mascot-ids';
@@ -10,9 +10,10 @@ import { colors, radii, spacing, toneColors } from '@/ui/tokens';
 
 import { usePaywallStrings } from './paywall.i18n';
 
+const GRID_MASCOT_SIZE = 112;
 // Four of them fit a 320-point screen.
-const MASCOT_SIZE = 76;
-const MASCOT_OVERLAP = 5;
+const ROW_MASCOT_SIZE = 64;
+const MIN_GRID_WINDOW_HEIGHT = 760;
 
 interface PremiumHeroProps {
   state: 'offer' | 'limit' | 'subscribed';
@@ -21,13 +22,14 @@ interface PremiumHeroProps {
 export function PremiumHero({ state }: PremiumHeroProps): ReactElement {
   const t = usePaywallStrings();
   const mood = state === 'subscribed' ? 'celebrating' : 'happy';
+  const { height } = useWindowDimensions();
+  // At the limit, the alerts to cancel need the room.
+  const isGrid = state !== 'limit' && height >= MIN_GRID_WINDOW_HEIGHT;
   return (
     <View style={styles.hero}>
-      <View style={styles.mascots}>
+      <View style={[styles.mascots, isGrid && styles.grid]}>
         {PREMIUM_MASCOT_IDS.map((id) => (
-          <View key={id} style={styles.mascot}>
-            <Mascot id={id} mood={mood} size={MASCOT_SIZE} />
-          </View>
+          <Mascot key={id} id={id} mood={mood} size={isGrid ? GRID_MASCOT_SIZE : ROW_MASCOT_SIZE} />
         ))}
       </View>
       <Text role="heading" variant="figure" color="gold" align="center">
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
     backgroundColor: toneColors.gold.background,
   },
   mascots: { flexDirection: 'row', justifyContent: 'center' },
-  mascot: { marginHorizontal: -MASCOT_OVERLAP },
+  grid: { flexWrap: 'wrap', alignSelf: 'center', width: 2 * GRID_MASCOT_SIZE },
 });
