@@ -1,5 +1,6 @@
 import type { AppContext } from '../src/context.js';
 import { pollTransitFeed } from '../src/modules/realtime/poll-transit-feed.js';
+import { seedDemoGame } from './demo/demo-game.js';
 import { seedDemoReports } from './demo/demo-reports.js';
 import { seedDemoRiders } from './demo/demo-riders.js';
 import { seedSampleNetworks } from './sample-networks/seed-sample-networks.js';
@@ -12,5 +13,6 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   if (process.env.SEED_DEMO !== 'false') {
     const riders = await seedDemoRiders(context);
     await seedDemoReports(context, riders);
+    await seedDemoGame(context, riders);
   }
 }

@@ -1,7 +1,5 @@
-import { addDays, startOfDay } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
-import { IN_PARIS } from '../../common/calendar-day.js';
 import type { CoreContext } from '../../context.js';
 import { streaks } from '../../db/schema/game.js';
 import { users } from '../../db/schema/users.js';
@@ -19,11 +17,10 @@ export function claimDailyBonus({ db, clock }: CoreContext, userId: string): Pro
     const user = await lockUser(tx, userId);
     const now = clock.getNow();
     const today = getCalendarDate(now);
-    const nextBonusAt = new Date(startOfDay(addDays(now, 1, IN_PARIS))).toISOString();
     const previousStreak = await getStreak(tx, user);
     if (previousStreak.lastOpenDate >= today) {
       const streakDayCount = previousStreak.dayCount;
-      return { grantedFleez: 0, fleezBalance: user.fleezBalance, streakDayCount, nextBonusAt };
+      return { grantedFleez: 0, fleezBalance: user.fleezBalance, streakDayCount };
     }
 
     const dayCount = getRunningDayCount(previousStreak, today) + 1;
@@ -37,6 +34,6 @@ export function claimDailyBonus({ db, clock }: CoreContext, userId: string): Pro
     if (dayCount === BADGE_TARGETS.seven_day_streak) {
       await awardBadge(tx, { userId, code: 'seven_day_streak', earnedAt: now });
     }
-    return { grantedFleez: DAILY_BONUS_FLEEZ, fleezBalance, streakDayCount: dayCount, nextBonusAt };
+    return { grantedFleez: DAILY_BONUS_FLEEZ, fleezBalance, streakDayCount: dayCount };
   });
 }

@@ -78,7 +78,6 @@ export const DailyBonusSchema = z
     grantedFleez: z.int().openapi({ description: '0 on the sign-up day and on a repeated call' }),
     fleezBalance: z.int(),
     streakDayCount: z.int(),
-    nextBonusAt: InstantSchema,
   })
   .openapi('DailyBonus');
 

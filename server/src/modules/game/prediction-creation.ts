@@ -7,7 +7,7 @@ import { runTransaction } from '../../db/transaction.js';
 import { MODES, type NetworkId } from '../networks/network-registry.js';
 import type { Line, Timetable } from '../timetables/timetable.js';
 import { addDaysToDate, getCalendarDate, getOpensAt, listPreviousDates } from './game-calendar.js';
-import { CANDIDATE_COUNT, type LineScore, RECENT_DAY_COUNT } from './game-rules.js';
+import { CANDIDATE_COUNT, RECENT_DAY_COUNT } from './game-rules.js';
 import { computePeriodScores } from './line-scores.js';
 
 export function buildPredictionId(networkId: NetworkId, date: string): string {
@@ -19,7 +19,10 @@ function countTrips({ patterns }: Timetable, line: Line): number {
 }
 
 /** Picks the highest recent scores, then the main lines: by mode, and by trip count within one. */
-export function selectCandidateLineIds(timetable: Timetable, recentScores: LineScore[]): string[] {
+export function selectCandidateLineIds(
+  timetable: Timetable,
+  recentScores: { lineId: string }[],
+): string[] {
   const mainLineIds = timetable.lines
     .map((line) => ({ line, tripCount: countTrips(timetable, line) }))
     .sort(
