@@ -73,6 +73,17 @@ test('unknown link', async ({ openRider }) => {
   await rider.capture('unknown-link');
 });
 
+test('crash fallback', async ({ openRider }) => {
+  const rider = await openRider({ path: '/unknown' });
+  rider.allowConsoleError(/TypeError/);
+  await rider.page.route('**/networks', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [null] } }),
+  );
+  await rider.goto('/');
+  await expect(rider.page.getByRole('button', { name: 'Relancer' })).toBeVisible();
+  await rider.capture('crash-fallback');
+});
+
 test.describe('without demo activity', () => {
   test.use({ hasDemoActivity: false, hasOwnServer: true });
 

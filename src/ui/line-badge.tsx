@@ -68,7 +68,7 @@ export function LineBadge({ line, size = 'medium', label }: LineBadgeProps): Rea
           styles.badge,
           { maxWidth: height * 3.4 },
           getShapeStyle(mode, height),
-          !isTram && getFillStyle(color),
+          isTram ? styles.tramFill : getFillStyle(color),
         ]}
       >
         {tramBar}
@@ -98,5 +98,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   badge: { justifyContent: 'center' },
   name: { fontFamily: fontFamilies.semibold, letterSpacing: -0.2, includeFontPadding: false },
+  // The name is light, so it needs a dark ground inside a selected chip.
+  tramFill: { borderRadius: 2, backgroundColor: colors.surface },
   tramBar: { borderRadius: 2 },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
+import { spacing } from '@/ui/tokens';
 
 import { LinesLayer } from './lines-layer';
 import { MapCanvas } from './map-canvas';
@@ -12,6 +13,7 @@ import type { ReportIndex } from './report-pins';
 import { ReportsLayer } from './reports-layer';
 import { RiderLayer } from './rider-layer';
 import { StationsLayer } from './stations-layer';
+import { TopScrim } from './top-scrim';
 import type { MapCamera } from './use-map-camera';
 import type { Viewport } from './viewport';
 
@@ -64,6 +66,7 @@ export function NetworkMap({ camera, topInset, bottomInset }: NetworkMapProps): 
       {viewport && newestPin && isFocused && !isMoving && (
         <PinPulse pin={newestPin} viewport={viewport} topInset={topInset} />
       )}
+      <TopScrim height={topInset + spacing.xl} />
     </>
   );
 }

@@ -9,6 +9,9 @@ import { getBounds, MAX_ZOOM, MIN_ZOOM } from './viewport';
 import type { Viewport } from './viewport';
 
 const CLUSTER_RADIUS = 44;
+// On a busy network, wider clusters leave the lines visible between them.
+const DENSE_CLUSTER_RADIUS = 64;
+const MIN_DENSE_REPORT_COUNT = 100;
 const MAX_PIN_COUNT = 120;
 const VIEWPORT_MARGIN = 140;
 const MIN_OPACITY = 0.5;
@@ -27,7 +30,7 @@ export interface ReportPin extends Coordinates {
 
 export function buildReportIndex(reports: Report[]): ReportIndex {
   const options = {
-    radius: CLUSTER_RADIUS,
+    radius: reports.length < MIN_DENSE_REPORT_COUNT ? CLUSTER_RADIUS : DENSE_CLUSTER_RADIUS,
     extent: TILE_SIZE,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
