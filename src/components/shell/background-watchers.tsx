@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AlertWatcher } from '@/components/alerts/alert-watcher';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
+import { DailyBonusWatcher } from '@/components/game/daily-bonus-watcher';
 import { LiveReportsWatcher } from './live-reports-watcher';
 import { PositionWatcher } from './position-watcher';
 import { SessionWatcher } from './session-watcher';
 
-/** Components that render nothing and work on every screen, once a network is chosen. */
+/** Components that work on every screen, once a network is chosen. */
 export function BackgroundWatchers(): ReactElement {
   return (
     <>
@@ -13,6 +15,8 @@ export function BackgroundWatchers(): ReactElement {
       <PositionWatcher />
       <LiveReportsWatcher />
       <AlertWatcher />
+      <DailyBonusWatcher />
+      <BadgeCelebration />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { HallOfShameScreen as default } from '@/components/game/hall-of-shame-screen';

@@ -1,0 +1,1 @@
+export { RulesSheet as default } from '@/components/game/rules-sheet';

@@ -1,0 +1,1 @@
+export { NewPackSheet as default } from '@/components/packs/new-pack-sheet';

@@ -1,0 +1,1 @@
+export { PastStakesScreen as default } from '@/components/game/past-stakes-screen';
