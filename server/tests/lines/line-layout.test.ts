@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { listLineBranches } from '../../src/modules/lines/line-branches.js';
-import { listLineGeometries } from '../../src/modules/lines/line-service.js';
+import { findLineDetail, listLineGeometries } from '../../src/modules/lines/line-service.js';
 import { buildTestTimetable, type TestFeed } from '../support/gtfs-feed.js';
 
 const STOPS: TestFeed['stops'] = {
@@ -43,6 +43,14 @@ describe('branches', () => {
     expect(
       branches.map((branch) => branch.map((index) => timetable.stations[index].name).join('')),
     ).toEqual(expectedBranches);
+  });
+
+  it('names a stop that tells apart two branches with the same termini', async () => {
+    const timetable = await buildLine(['ABCDEX', 'APQRSX']);
+
+    const detail = findLineDetail(timetable, 'lyon-metro-l');
+
+    expect(detail?.branches.map((branch) => branch.via)).toEqual(['D', 'R']);
   });
 });
 

@@ -46,6 +46,7 @@ export async function readStopTimes(
     if (typeof calls === 'string') countSkipped(source.summary, calls);
     else onTrip(trip, calls);
   }
+  buffer.clear();
 }
 
 function createRowParser(

@@ -19,8 +19,9 @@ export async function readTrips(
   services: Map<string, Service>,
 ): Promise<Map<string, FeedTrip | null>> {
   const trips = new Map<string, FeedTrip | null>();
+  const internString = createStringPool();
   await readCsv(source, 'trips.txt', ['route_id', 'service_id', 'trip_id'], (get) => {
-    const gtfsId = get('trip_id');
+    const gtfsId = copyString(get('trip_id'));
     if (trips.has(gtfsId)) return countSkipped(source.summary, 'tripWithRepeatedId');
     const route = routes.get(get('route_id'));
     const service = services.get(get('service_id'));
@@ -33,12 +34,26 @@ export async function readTrips(
       route,
       service,
       directionId: Number(get('direction_id')) === 1 ? 1 : 0,
-      headsign: get('trip_headsign'),
-      shapeId: get('shape_id'),
+      headsign: internString(get('trip_headsign')),
+      shapeId: internString(get('shape_id')),
       lastRowIndex: NO_ROW,
     });
   });
   return trips;
+}
+
+/** V8 keeps a field as a slice of its CSV chunk, so holding fields would retain the whole file. */
+function copyString(text: string): string {
+  return Buffer.from(text).toString();
+}
+
+function createStringPool(): (text: string) => string {
+  const copies = new Map<string, string>();
+  return (text) => {
+    const copy = copies.get(text) ?? copyString(text);
+    copies.set(copy, copy);
+    return copy;
+  };
 }
 
 export async function readFrequencies(source: FeedSource): Promise<Map<string, Frequency[]>> {

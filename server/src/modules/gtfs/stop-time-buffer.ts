@@ -1,6 +1,9 @@
+/// <reference lib="es2024.arraybuffer" />
+
 const MAX_ROW_COUNT = 40_000_000;
-const ROWS_PER_BLOCK = 16_384;
+const GROWTH_ROW_COUNT = 50_000;
 const FIELD_COUNT = 6;
+const ROW_BYTES = FIELD_COUNT * Int32Array.BYTES_PER_ELEMENT;
 export const NO_ROW = -1;
 
 export interface StopTimeRow {
@@ -13,43 +16,51 @@ export interface StopTimeRow {
 
 /**
  * Holds the rows of `stop_times.txt`, which can come in any order, as one linked list per trip.
- * Fixed-size blocks of integers keep a row at 24 bytes and need no copy to grow.
+ * A resizable buffer grows without a copy, and frees its memory without a garbage collection.
  */
 export class StopTimeBuffer {
-  private readonly blocks: Int32Array[] = [];
+  private readonly memory = new ArrayBuffer(0, { maxByteLength: MAX_ROW_COUNT * ROW_BYTES });
+  private readonly fields = new Int32Array(this.memory);
   private rowCount = 0;
 
   /** Links `row` after `previousRowIndex` and returns its index. */
   appendRow(previousRowIndex: number, row: StopTimeRow): number {
-    if (this.rowCount >= MAX_ROW_COUNT) throw new Error(`it has over ${MAX_ROW_COUNT} rows`);
-    const offset = (this.rowCount % ROWS_PER_BLOCK) * FIELD_COUNT;
-    if (offset === 0) this.blocks.push(new Int32Array(ROWS_PER_BLOCK * FIELD_COUNT));
-    const block = this.blocks[this.blocks.length - 1];
-    block[offset] = previousRowIndex;
-    block[offset + 1] = row.stopIndex;
-    block[offset + 2] = row.stopSequence;
-    block[offset + 3] = row.arrivalSec;
-    block[offset + 4] = row.departureSec;
-    block[offset + 5] = row.flags;
+    const { fields, rowCount } = this;
+    if (rowCount >= MAX_ROW_COUNT) throw new Error(`the file has over ${MAX_ROW_COUNT} rows`);
+    if (rowCount % GROWTH_ROW_COUNT === 0) {
+      this.memory.resize((rowCount + GROWTH_ROW_COUNT) * ROW_BYTES);
+    }
+    const offset = rowCount * FIELD_COUNT;
+    fields[offset] = previousRowIndex;
+    fields[offset + 1] = row.stopIndex;
+    fields[offset + 2] = row.stopSequence;
+    fields[offset + 3] = row.arrivalSec;
+    fields[offset + 4] = row.departureSec;
+    fields[offset + 5] = row.flags;
     return this.rowCount++;
   }
 
   /** Returns the list that ends at `lastRowIndex`, in file order. */
   readRows(lastRowIndex: number): StopTimeRow[] {
+    const { fields } = this;
     const rows: StopTimeRow[] = [];
     let rowIndex = lastRowIndex;
     while (rowIndex !== NO_ROW) {
-      const block = this.blocks[Math.floor(rowIndex / ROWS_PER_BLOCK)];
-      const offset = (rowIndex % ROWS_PER_BLOCK) * FIELD_COUNT;
+      const offset = rowIndex * FIELD_COUNT;
       rows.push({
-        stopIndex: block[offset + 1],
-        stopSequence: block[offset + 2],
-        arrivalSec: block[offset + 3],
-        departureSec: block[offset + 4],
-        flags: block[offset + 5],
+        stopIndex: fields[offset + 1],
+        stopSequence: fields[offset + 2],
+        arrivalSec: fields[offset + 3],
+        departureSec: fields[offset + 4],
+        flags: fields[offset + 5],
       });
-      rowIndex = block[offset];
+      rowIndex = fields[offset];
     }
     return rows.reverse();
+  }
+
+  clear(): void {
+    this.memory.resize(0);
+    this.rowCount = 0;
   }
 }

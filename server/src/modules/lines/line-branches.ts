@@ -20,7 +20,7 @@ export function listLineBranches(timetable: TimetableData, line: Line): number[]
     branches = mergedBranches.map((mergedBranch, index) => mergedBranch ?? branches[index]);
     const coveredIndexes = new Set(branches.flat());
     if (sequence.some((stationIndex) => !coveredIndexes.has(stationIndex))) {
-      branches.push(orientSequence(sequence, branches.flat()));
+      branches.push(orientSequence(sequence, findMostSimilar(branches, sequence) ?? []));
     }
   }
   return branches;
@@ -45,6 +45,13 @@ function listSequences(timetable: TimetableData, line: Line): number[][] {
         first.directionId - second.directionId,
     )
     .map(({ sequence }) => sequence);
+}
+
+function findMostSimilar(branches: number[][], sequence: number[]): number[] | undefined {
+  const sharedCounts = branches.map(
+    (branch) => branch.filter((stationIndex) => sequence.includes(stationIndex)).length,
+  );
+  return branches.at(sharedCounts.indexOf(Math.max(...sharedCounts)));
 }
 
 function orientSequence(sequence: number[], reference: number[]): number[] {

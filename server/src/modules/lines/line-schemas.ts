@@ -28,7 +28,11 @@ const LineStopSchema = z
   .openapi('LineStop');
 
 const LineBranchSchema = z
-  .object({ termini: z.array(z.string()), stopIds: z.array(z.string()) })
+  .object({
+    termini: z.array(z.string()),
+    via: z.string().optional().describe('A stop that tells apart branches with the same termini'),
+    stopIds: z.array(z.string()),
+  })
   .openapi('LineBranch');
 
 export const LineDetailSchema = z

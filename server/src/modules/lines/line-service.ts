@@ -1,10 +1,10 @@
 import { findLine, getStationLines } from '../timetables/timetable-queries.js';
-import type { Line, Timetable } from '../timetables/timetable.js';
+import type { Line, Station, Timetable } from '../timetables/timetable.js';
 import { listLineBranches } from './line-branches.js';
 import { BASE_TOLERANCE_DEG, simplifyPath } from './simplify-path.js';
 import type { LineDetail, LineGeometry, LineResponse } from './line-schemas.js';
 
-export const MAX_GEOMETRY_POINT_COUNT = 3000;
+const MAX_GEOMETRY_POINT_COUNT = 3000;
 /** Past about 10 km a path is only its two ends, and simplifying further removes nothing. */
 const MAX_TOLERANCE_DEG = 0.1;
 
@@ -36,9 +36,20 @@ export function findLineDetail(timetable: Timetable, lineId: string): LineDetail
     })),
     branches: branches.map((stations) => ({
       termini: [stations[0].name, stations[stations.length - 1].name],
+      via: findViaStation(stations, branches)?.name,
       stopIds: stations.map((station) => station.id),
     })),
   };
+}
+
+/** Returns the middle one of the stations that other branches with the same termini do not serve. */
+function findViaStation(branch: Station[], branches: Station[][]): Station | undefined {
+  const alternatives = branches.filter(
+    (other) => other !== branch && other[0] === branch[0] && other.at(-1) === branch.at(-1),
+  );
+  if (alternatives.length === 0) return undefined;
+  const ownStations = branch.filter((station) => !alternatives.flat().includes(station));
+  return ownStations.at(Math.floor(ownStations.length / 2));
 }
 
 /** Returns the rail and tram lines, simplified until they fit in `MAX_GEOMETRY_POINT_COUNT`. */

@@ -1,12 +1,3 @@
-/** Returns `items[index]`, for an index that is in range by construction. */
-export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
-  const item = items[index];
-  if (item === undefined) {
-    throw new RangeError(`index is ${index}; the array length is ${items.length}`);
-  }
-  return item;
-}
-
 /** Appends `value` to the list stored under `key`, creating the list if needed. */
 export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
   const group = groups.get(key);
