@@ -60,6 +60,12 @@ describe('stations', () => {
     ]);
   });
 
+  it('strips control characters from a name, and names a nameless stop by its id', async () => {
+    const { data } = await readStops(['p1,Foch\0,45.75,4.83', 'p2,,45.76,4.83', 'p3,,45.76,4.83']);
+
+    expect(data.stations.map((station) => station.name)).toEqual(['Foch', 'p2', 'p3']);
+  });
+
   it('leaves out a stop at which no trip calls', async () => {
     const { data } = await readTestFeed({ stops: { Dépôt: [45.7, 4.8] } });
 

@@ -48,6 +48,14 @@ describe('service dates', () => {
     expect(listServiceDates(data)).toEqual(['2027-01-12', '2027-01-14']);
   });
 
+  it('counts a calendar row with a malformed weekday instead of dropping the day', async () => {
+    const calendar = joinRows(CALENDAR_HEADER, 'daily,yes,1,1,1,1,1,1,20270101,20271231');
+
+    await expect(readTestFeed({ files: { 'calendar.txt': calendar } })).rejects.toThrow(
+      'malformed calendar rows: 1',
+    );
+  });
+
   it('refuses a feed whose only date is removed', async () => {
     const files = {
       'calendar.txt': joinRows(CALENDAR_HEADER, 'daily,1,1,1,1,1,1,1,20270112,20270112'),
@@ -132,6 +140,13 @@ describe('stop times', () => {
     await expect(readTestFeed({ files: { 'frequencies.txt': frequencies } })).rejects.toThrow(
       'malformed frequencies: 1',
     );
+  });
+
+  it('refuses frequencies that expand past the trip limit', async () => {
+    const rows = Array(1000).fill('A-1,00:00:00,99:00:00,1');
+    const files = { 'frequencies.txt': joinRows(FREQUENCIES_HEADER, ...rows) };
+
+    await expect(readTestFeed({ files })).rejects.toThrow('over 3000000 trips');
   });
 
   it('forbids boarding at the last call and where pickup_type is 1', async () => {

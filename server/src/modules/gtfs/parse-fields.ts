@@ -30,7 +30,10 @@ export function parsePosition(
 }
 
 export function cleanName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ');
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim();
 }
 
 /** Reduces a name to lower-case ASCII words joined by hyphens. */

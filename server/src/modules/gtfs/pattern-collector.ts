@@ -15,14 +15,15 @@ export class PatternCollector {
   private tripCount = 0;
 
   addTrip(trip: FeedTrip, calls: FeedCall[], frequencies: Frequency[] | undefined): void {
-    const firstDepartureSec = calls[0].departureSec;
-    const startTimesSec = frequencies?.flatMap(listStartTimesSec) ?? [firstDepartureSec];
-    if (startTimesSec.length === 0) return;
-    this.tripCount += startTimesSec.length;
+    const tripCount = frequencies?.reduce((sum, frequency) => sum + countTrips(frequency), 0) ?? 1;
+    if (tripCount === 0) return;
+    this.tripCount += tripCount;
     if (this.tripCount > MAX_TRIP_COUNT) {
       throw new GtfsError(`The feed has over ${MAX_TRIP_COUNT} trips, frequencies included`);
     }
 
+    const firstDepartureSec = calls[0].departureSec;
+    const startTimesSec = frequencies?.flatMap(listStartTimesSec) ?? [firstDepartureSec];
     const pattern = this.getOrCreatePattern(trip, calls);
     const profile = this.getOrCreateProfile(calls, firstDepartureSec);
     for (const startTimeSec of new Set(startTimesSec)) {
@@ -66,9 +67,13 @@ export class PatternCollector {
 }
 
 /** `end_time` is exclusive. */
-function listStartTimesSec({ startSec, endSec, headwaySec }: Frequency): number[] {
-  const length = Math.ceil((endSec - startSec) / headwaySec);
-  return Array.from({ length }, (_, index) => startSec + index * headwaySec);
+function countTrips({ startSec, endSec, headwaySec }: Frequency): number {
+  return Math.ceil((endSec - startSec) / headwaySec);
+}
+
+function listStartTimesSec(frequency: Frequency): number[] {
+  const { startSec, headwaySec } = frequency;
+  return Array.from({ length: countTrips(frequency) }, (_, index) => startSec + index * headwaySec);
 }
 
 function parseHeadsign({

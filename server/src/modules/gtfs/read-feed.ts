@@ -35,7 +35,9 @@ export async function readFeed(source: FeedSource): Promise<Feed> {
 }
 
 function assertRequiredFiles(archive: GtfsArchive): void {
-  const missingFiles = REQUIRED_FILES.filter((fileName) => !archive.getFileSize(fileName));
+  const missingFiles = REQUIRED_FILES.filter(
+    (fileName) => archive.getFileSize(fileName) === undefined,
+  );
   if (missingFiles.length > 0) {
     throw new GtfsError(`${archive.name} has no ${missingFiles.join(' and no ')}`);
   }

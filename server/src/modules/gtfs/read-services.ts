@@ -2,6 +2,7 @@ import { isServiceActive, parseServiceDay } from '../timetables/service-days.js'
 import type { Service } from '../timetables/timetable.js';
 import type { FeedSource } from './feed.js';
 import { countSkipped } from './import-summary.js';
+import { parseNumber } from './parse-fields.js';
 import { readCsv } from './read-csv.js';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
@@ -21,13 +22,12 @@ export async function readServices(source: FeedSource): Promise<Map<string, Serv
   await readCsv(source, 'calendar.txt', CALENDAR_COLUMNS, (get) => {
     const startDay = parseServiceDay(get('start_date'));
     const endDay = parseServiceDay(get('end_date'));
-    if (startDay === undefined || endDay === undefined) {
+    const flags = WEEKDAYS.map((weekday) => parseNumber(get(weekday)));
+    const hasValidFlags = flags.every((flag) => flag === 0 || flag === 1);
+    if (startDay === undefined || endDay === undefined || !hasValidFlags) {
       return countSkipped(source.summary, 'invalidCalendarRow');
     }
-    const weekdayMask = WEEKDAYS.reduce(
-      (mask, weekday, bit) => (Number(get(weekday)) === 1 ? mask | (1 << bit) : mask),
-      0,
-    );
+    const weekdayMask = flags.reduce((mask, flag, bit) => mask | (flag << bit), 0);
     Object.assign(getOrCreateService(get('service_id')), { weekdayMask, startDay, endDay });
   });
 

@@ -19,7 +19,7 @@ export async function readStops(source: FeedSource): Promise<FeedStops> {
     if (!position) return countSkipped(source.summary, 'stopWithoutPosition');
     const stop: FeedStop = {
       gtfsId: get('stop_id'),
-      name: cleanName(get('stop_name')),
+      name: cleanName(get('stop_name') || get('stop_id')),
       ...position,
       code: get('platform_code') || null,
       parent: undefined,
