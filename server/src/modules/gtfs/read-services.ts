@@ -27,7 +27,7 @@ export async function readServices(source: FeedSource): Promise<Map<string, Serv
     if (startDay === undefined || endDay === undefined || !hasValidFlags) {
       return countSkipped(source.summary, 'invalidCalendarRow');
     }
-    const weekdayMask = flags.reduce((mask, flag, bit) => mask | (flag << bit), 0);
+    const weekdayMask = flags.reduce<number>((mask, flag, bit) => mask | (flag << bit), 0);
     Object.assign(getOrCreateService(get('service_id')), { weekdayMask, startDay, endDay });
   });
 

@@ -44,7 +44,7 @@ function buildTrackGraph(sequences: number[][], stations: Station[]): Neighbors 
     .map(([from, to]) => ({ from, to, lengthM: computeDistanceM(stations[from], stations[to]) }))
     .sort((first, second) => first.lengthM - second.lengthM);
 
-  const neighbors: Neighbors = new Map();
+  const neighbors: Neighbors = new Map(sequences.flat().map((stationIndex) => [stationIndex, []]));
   for (const { from, to, lengthM } of hops) {
     if (neighbors.get(from)?.includes(to)) continue;
     if (listReachable(neighbors, stations, from, lengthM * MAX_EXPRESS_STRETCH).has(to)) continue;
@@ -87,10 +87,7 @@ function takeHop(neighbors: Neighbors, from: number, to: number): boolean {
 /** Empties the graph into few long chains, by starting from the termini. */
 function takeChains(neighbors: Neighbors): number[][] {
   const chains: number[][] = [];
-  const terminiFirst = [...neighbors].sort(
-    ([firstIndex, first], [secondIndex, second]) =>
-      first.length - second.length || firstIndex - secondIndex,
-  );
+  const terminiFirst = [...neighbors].sort(([, first], [, second]) => first.length - second.length);
   for (const [origin, originNeighbors] of terminiFirst) {
     while (originNeighbors.length > 0) {
       const chain = [origin];
