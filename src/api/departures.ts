@@ -1,5 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+  UseQueryOptions,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns';
 
 import type { Coordinates } from '@/lib/geo';
@@ -87,8 +92,8 @@ export function useDepartures({
   });
 }
 
-export function useDeparture(departureKey: string): UseQueryResult<DepartureDetail> {
-  return useQuery({
+function createDepartureQuery(departureKey: string): UseQueryOptions<DepartureDetail> {
+  return {
     queryKey: ['departure', departureKey],
     queryFn: async () => {
       const origin = getOrigin();
@@ -101,5 +106,13 @@ export function useDeparture(departureKey: string): UseQueryResult<DepartureDeta
     refetchInterval: REFRESH_INTERVAL_MS,
     gcTime: GC_TIME_MS,
     meta: { persist: true, isPublic: true },
-  });
+  };
+}
+
+export function useDeparture(departureKey: string): UseQueryResult<DepartureDetail> {
+  return useQuery(createDepartureQuery(departureKey));
+}
+
+export function useDepartureDetails(departureKeys: string[]): UseQueryResult<DepartureDetail>[] {
+  return useQueries({ queries: departureKeys.map(createDepartureQuery) });
 }
