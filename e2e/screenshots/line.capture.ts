@@ -76,7 +76,7 @@ test('line', async ({ api, openRider }) => {
   await rider.goto('/sheets/filters');
   await page.getByRole('checkbox', { name: 'Travaux' }).last().click();
   await rider.goto(`/lines/${LINE_ID}`);
-  await page.getByText('2 masqués par vos filtres').scrollIntoViewIfNeeded();
+  await page.getByRole('status').getByText('2 masqués par vos filtres').scrollIntoViewIfNeeded();
   await rider.capture('line-filtered');
 
   await rider.goto('/lines/lyon-metro-d');
@@ -89,7 +89,7 @@ test('line', async ({ api, openRider }) => {
 
   const offlineRider = await openRider({ path: '/search' });
   await offlineRider.page.route(/\/(traffic-messages|lines\/lyon)/, (route) => route.abort());
-  await offlineRider.page.getByRole('button', { name: 'Métro A' }).click();
+  await offlineRider.page.getByRole('button', { name: 'Métro A', exact: true }).click();
   await expect(offlineRider.page.getByText('Info indisponible')).toBeVisible();
   await offlineRider.capture('line-sections-failing');
 });

@@ -4,7 +4,7 @@ test('search', async ({ openRider }) => {
   const rider = await openRider({ network: 'ile-de-france', path: '/search' });
   const { page } = rider;
   const field = page.getByRole('searchbox');
-  await expect(page.getByRole('button', { name: 'RER A' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'RER A', exact: true })).toBeVisible();
   await rider.capture('search-empty');
 
   await field.fill('gare');
@@ -24,6 +24,7 @@ test('search', async ({ openRider }) => {
   await rider.capture('search-no-match');
 
   await field.fill('chatelet');
+  await page.getByRole('button', { name: 'Itinéraire vers Châtelet' }).waitFor();
   await page.getByRole('button', { name: /^Châtelet/ }).click();
   await rider.goto('/search');
   await expect(page.getByText('Recherches récentes')).toBeVisible();

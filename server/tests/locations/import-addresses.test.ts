@@ -75,6 +75,7 @@ it('counts the rows that it skips', async () => {
       '1;;Voie Ab/12;69002;Lyon;4.832;45.763',
       '7;p2;7P2 Rue Mercière;69002;Lyon;4.832;45.763',
       '6;;Rue Mercière;69002;Lyon;;',
+      '6;;Rue Mercière;69 002;Lyon;4.832;45.763',
       'six;;Rue Mercière;69002;Lyon;4.832;45.763',
       '6;;;69002;Lyon;4.832;45.763',
     ]),
@@ -85,7 +86,7 @@ it('counts the rows that it skips', async () => {
     streetCount: 1,
     outsideNetworkCount: 1,
     placeholderCount: 2,
-    invalidCount: 3,
+    invalidCount: 4,
   });
 });
 
@@ -101,6 +102,10 @@ it.each([
   await expect(importFiles([content])).rejects.toThrow(message);
 
   expect(await listStreetNames()).toEqual(['Rue Mercière']);
+});
+
+it('refuses an import in which one of the files is empty', async () => {
+  await expect(importFiles([MERCIERE_CSV, Buffer.alloc(0)])).rejects.toThrow(/No usable.*1\.csv/);
 });
 
 it('names a file that does not exist', async () => {

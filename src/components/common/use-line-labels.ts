@@ -5,7 +5,7 @@ import { useCommonStrings } from './common.i18n';
 interface LineLabels {
   /** "Métro A" */
   formatLineName: (line: Pick<Line, 'mode' | 'shortName'>) => string;
-  /** "Perrache – Vaulx-en-Velin La Soie"; a circular line's terminus appears once. */
+  /** "Perrache ↔ Vaulx-en-Velin La Soie"; a circular line's terminus appears once. */
   formatTermini: (termini: string[]) => string;
 }
 
@@ -13,6 +13,6 @@ export function useLineLabels(): LineLabels {
   const t = useCommonStrings();
   return {
     formatLineName: ({ mode, shortName }) => `${t(`mode.${mode}`)} ${shortName}`,
-    formatTermini: (termini) => [...new Set(termini)].join(' – '),
+    formatTermini: (termini) => [...new Set(termini)].join(' ↔ '),
   };
 }

@@ -18,7 +18,8 @@ import type { DiagramRow } from './diagram-layout';
 import { DiagramTracks } from './diagram-tracks';
 import { useLineStrings } from './line.i18n';
 
-const MAX_CONNECTION_COUNT = 8;
+const MAX_BADGE_COUNT = 10;
+const MAX_BUS_BADGE_COUNT = 2;
 
 interface DiagramStopProps {
   row: DiagramRow;
@@ -34,18 +35,21 @@ export function DiagramStop({ row, stop, color, reports }: DiagramStopProps): Re
   const { formatLineName } = useLineLabels();
   const connections = useLinesWithIds(stop.connectionLineIds);
   const railConnections = connections.filter(({ mode }) => mode !== 'bus');
-  // At a rail interchange, the many buses are counted instead of drawn.
-  const shownCount = Math.min(railConnections.length || connections.length, MAX_CONNECTION_COUNT);
+  const busCount = connections.length - railConnections.length;
+  // Many bus badges would bury the stop names and the rail interchanges.
+  const areBusesCounted = busCount > MAX_BUS_BADGE_COUNT;
+  const drawnConnections = areBusesCounted ? railConnections : connections;
   const reportGroups = REPORT_TYPES.flatMap((type) => {
     const count = reports.filter((report) => report.type === type).length;
     const name = tCommon(`reportType.${type}`);
     return count === 0 ? [] : { type, label: t('reportGroup', { name, count }) };
   });
-  const connectionNames = connections.slice(0, shownCount).map(formatLineName).join(', ');
+  const connectionNames = drawnConnections.map(formatLineName).join(', ');
   const labelParts = [
     stop.name,
     isTerminus(row) && t('terminus'),
     connectionNames && t('connections', { names: connectionNames }),
+    areBusesCounted && t('busCount', { count: busCount }),
     ...reportGroups.map(({ label }) => label),
   ];
 
@@ -64,7 +68,12 @@ export function DiagramStop({ row, stop, color, reports }: DiagramStopProps): Re
           <Text variant={isTerminus(row) ? 'headline' : 'bodyLarge'} style={styles.name}>
             {stop.name}
           </Text>
-          <LineBadgeList lines={connections} maxCount={shownCount} />
+          <LineBadgeList lines={drawnConnections} maxCount={MAX_BADGE_COUNT} />
+          {areBusesCounted && (
+            <Text variant="caption" color="textMuted">
+              {t('busCount', { count: busCount })}
+            </Text>
+          )}
         </View>
         {reportGroups.map(({ type, label }) => (
           <View key={type} style={styles.report}>

@@ -37,6 +37,7 @@ export const useLineStrings = createStringsHook('line', {
     stops: 'Arrêts',
     terminus: 'terminus',
     connections: 'correspondances : {{names}}',
+    busCount: '{{count}} bus',
     retired: 'Cette ligne ne circule plus.',
   },
   en: {
@@ -75,6 +76,7 @@ export const useLineStrings = createStringsHook('line', {
     stops: 'Stops',
     terminus: 'terminus',
     connections: 'connections: {{names}}',
+    busCount: '{{count}} buses',
     retired: 'This line no longer runs.',
   },
 });

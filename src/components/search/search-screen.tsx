@@ -12,6 +12,7 @@ import { LocationIcon } from './location-icon';
 import { LocationSearch } from './location-search';
 import { MainLines } from './main-lines';
 import { useSearchStrings } from './search.i18n';
+import { SuggestedStops } from './suggested-stops';
 
 function openLine(lineId: string): void {
   router.push(`/lines/${lineId}`);
@@ -52,7 +53,12 @@ export function SearchScreen(): ReactElement {
             />
           </ListGroup>
         }
-        suggestions={<MainLines onSelect={openLine} />}
+        suggestions={
+          <>
+            <MainLines onSelect={openLine} />
+            <SuggestedStops onSelect={openLocation} />
+          </>
+        }
         renderAction={(stop) => (
           <IconButton
             icon="directions"

@@ -1,9 +1,10 @@
 import { isWithinBounds } from '../../common/geo.js';
+import { OperatorError } from '../../common/operator-error.js';
 import { MAX_STREET_TEXT_LENGTH } from '../../db/schema/addresses.js';
 import { cleanName, parsePosition } from '../gtfs/parse-fields.js';
 import type { GetField } from '../../common/csv-stream.js';
 import { NETWORKS, type NetworkId } from '../networks/network-registry.js';
-import { type AddressSource, readAddressFile } from './read-address-file.js';
+import { type AddressSource, getSourceName, readAddressFile } from './read-address-file.js';
 import { splitTerms } from './search-terms.js';
 import { type HouseNumber, packHouseNumbers, type Street } from './street.js';
 
@@ -35,6 +36,7 @@ export async function collectStreets(
   const counts = { addressCount: 0, outsideNetworkCount: 0, placeholderCount: 0, invalidCount: 0 };
 
   for (const source of sources) {
+    const previousAddressCount = counts.addressCount;
     await readAddressFile(source, (getField) => {
       const row = parseRow(networkId, getField);
       if (typeof row === 'string') {
@@ -47,8 +49,23 @@ export async function collectStreets(
       drafts.set(key, draft);
       counts.addressCount++;
     });
+    // An empty download among several files would otherwise erase a department unnoticed.
+    if (counts.addressCount === previousAddressCount) {
+      throw new OperatorError(
+        `No usable address for ${networkId} in ${getSourceName(source)}, which needs a header and ` +
+          `rows that end in LF or CRLF. ${describeSkippedRows(counts)}`,
+      );
+    }
   }
   return { streets: [...drafts.values()].map(completeStreet), counts };
+}
+
+export function describeSkippedRows(counts: AddressCounts): string {
+  return (
+    `Skipped rows: ${counts.outsideNetworkCount} outside the network, ` +
+    `${counts.placeholderCount} with a placeholder street name, ` +
+    `${counts.invalidCount} with an invalid numero, nom_voie, code_postal, lon or lat.`
+  );
 }
 
 function parseRow(
@@ -69,9 +86,8 @@ function parseRow(
   const number = Number(getField('numero'));
   const isTooLong = Object.values(streetName).some((text) => text.length > MAX_STREET_TEXT_LENGTH);
 
-  if (!position || streetName.name === '' || isTooLong || !Number.isInteger(number)) {
-    return 'invalidCount';
-  }
+  const hasValidNumbers = Number.isInteger(number) && /^(\d{4,5})?$/.test(postcode);
+  if (!position || streetName.name === '' || isTooLong || !hasValidNumbers) return 'invalidCount';
   if (!isWithinBounds(position, NETWORKS[networkId].bounds)) return 'outsideNetworkCount';
   if (PLACEHOLDER_NAME.test(streetName.name)) return 'placeholderCount';
   const suffix = splitTerms(getField('rep')).join('');

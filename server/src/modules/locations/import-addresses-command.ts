@@ -2,7 +2,8 @@ import { Argument, Command } from 'commander';
 
 import { runCommand } from '../../common/run-command.js';
 import { NETWORK_IDS, type NetworkId } from '../networks/network-registry.js';
-import { describeSkippedRows, importAddresses } from './import-addresses.js';
+import { describeSkippedRows } from './collect-streets.js';
+import { importAddresses } from './import-addresses.js';
 
 export const importAddressesCommand = new Command('import-addresses')
   .description("replace a network's addresses")

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { OperatorError } from '../../common/operator-error.js';
 import type { Db } from '../../db/database.js';
 import { addressImports, streets } from '../../db/schema/addresses.js';
 import { runTransaction } from '../../db/transaction.js';
@@ -30,19 +29,8 @@ export async function importAddresses(
   { networkId, sources, isDemo }: AddressImport,
 ): Promise<AddressSummary> {
   const { streets: newStreets, counts } = await collectStreets(networkId, sources);
-  if (newStreets.length === 0) {
-    throw new OperatorError(`No usable address for ${networkId}. ${describeSkippedRows(counts)}`);
-  }
   await saveStreets(db, networkId, isDemo, newStreets);
   return { ...counts, streetCount: newStreets.length };
-}
-
-export function describeSkippedRows(counts: AddressCounts): string {
-  return (
-    `Skipped rows: ${counts.outsideNetworkCount} outside the network, ` +
-    `${counts.placeholderCount} with a placeholder street name, ` +
-    `${counts.invalidCount} with an invalid numero, nom_voie, lon or lat.`
-  );
 }
 
 function saveStreets(

@@ -46,14 +46,16 @@ export function searchLines(entries: LineEntry[], terms: string[]): Line[] {
   const modes = terms.flatMap((term) => MODES_BY_WORD.get(term) ?? []);
   const nameTerms = terms.filter((term) => !MODES_BY_WORD.has(term) && !LINE_WORDS.has(term));
   const key = createLineKey(nameTerms);
-  const candidates = entries.filter(({ line }) => modes.length === 0 || modes.includes(line.mode));
+  const candidates = entries
+    .filter(({ keys }) => keys.some((name) => name.startsWith(key)))
+    .filter(({ line }) => modes.length === 0 || modes.includes(line.mode));
   // A prefix of letters alone is more likely the start of a stop's name.
   const acceptsPrefix = nameTerms.length < terms.length || /\d/.test(key);
 
   const matches = [
     ...candidates.filter(({ keys }) => keys[0] === key),
     ...candidates.filter(({ keys }) => keys.includes(key)),
-    ...candidates.filter(({ keys }) => acceptsPrefix && keys.some((name) => name.startsWith(key))),
+    ...(acceptsPrefix ? candidates : []),
   ];
   return [...new Set(matches)].slice(0, MAX_LINE_COUNT).map(({ line }) => line);
 }

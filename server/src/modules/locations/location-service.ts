@@ -18,16 +18,21 @@ const getStopIndex = cacheByTimetable(buildStopIndex);
 const getLineEntries = cacheByTimetable((timetable) => buildLineEntries(timetable.lines));
 
 /** Builds the indexes after each import, ahead of the first search. */
+export async function refreshLocationIndexes({
+  addresses,
+  timetables,
+}: CoreContext): Promise<void> {
+  await addresses.refresh();
+  for (const timetable of NETWORK_IDS.flatMap((id) => timetables.find(id) ?? [])) {
+    getLineEntries(timetable);
+    await getStopIndex(timetable);
+  }
+}
+
 export const refreshLocationIndexesTask: RecurringTask = {
   name: 'refresh-location-indexes',
   intervalMs: 2000,
-  async run({ addresses, timetables }) {
-    await addresses.refresh();
-    for (const timetable of NETWORK_IDS.flatMap((id) => timetables.find(id) ?? [])) {
-      getLineEntries(timetable);
-      await getStopIndex(timetable);
-    }
-  },
+  run: refreshLocationIndexes,
 };
 
 /** Returns the matching lines, then stops and addresses together, best first. */

@@ -51,8 +51,10 @@ export function selectBestMatches<Item>(matches: Match<Item>[], limit: number): 
   const bestMatches: Match<Item>[] = [];
   for (const match of matches) {
     if (bestMatches.length === limit && match.score <= bestMatches[limit - 1].score) continue;
-    bestMatches.push(match);
-    bestMatches.sort((first, second) => second.score - first.score).splice(limit);
+    let position = bestMatches.length;
+    while (position > 0 && bestMatches[position - 1].score < match.score) position--;
+    bestMatches.splice(position, 0, match);
+    if (bestMatches.length > limit) bestMatches.pop();
   }
   return bestMatches;
 }
@@ -73,11 +75,11 @@ function findMatches<Item>(
     // number a postcode. Elsewhere they match only themselves.
     const canBePrefix = isLast && !/^\d{1,2}$/.test(term);
     const isLiteral = (isFiller || isNumber(term)) && !canBePrefix;
-    const similarities = isLiteral ? new Map<string, number>() : matchTerm(index, term, allowsTypo);
-    return {
-      similarities: similarities.set(expandAbbreviation(term), SIMILARITY.exact),
-      isRequired,
-    };
+    const typos = allowsTypo && !isLiteral ? matchTypos(index, term, isLast) : [];
+    const completions = isLiteral ? [] : matchPrefix(index, term);
+    const similarities = new Map([...typos, ...completions]);
+    similarities.set(expandAbbreviation(term), SIMILARITY.exact);
+    return { similarities, isRequired };
   });
 
   const matches: Match<Item>[] = [];
@@ -92,26 +94,25 @@ function isNumber(term: string): boolean {
   return /^\d+$/.test(term);
 }
 
-function matchTerm<Item>(
-  index: NameIndex<Item>,
-  term: string,
-  allowsTypo: boolean,
-): Map<string, number> {
-  const similarities = allowsTypo ? matchTypos(index, term) : new Map<string, number>();
-  for (const indexedTerm of index.atPrefix(term).keys()) {
-    const completion = term.length / indexedTerm.length;
-    similarities.set(indexedTerm, SIMILARITY.prefix + PREFIX_COMPLETION_WEIGHT * completion);
-  }
-  return similarities;
+function matchPrefix<Item>(index: NameIndex<Item>, term: string): [string, number][] {
+  return Array.from(index.atPrefix(term).keys(), (indexedTerm) => [
+    indexedTerm,
+    SIMILARITY.prefix + (PREFIX_COMPLETION_WEIGHT * term.length) / indexedTerm.length,
+  ]);
 }
 
-function matchTypos<Item>(index: NameIndex<Item>, term: string): Map<string, number> {
+/** Only the last term, which the rider is still typing, may be both mistyped and unfinished. */
+function matchTypos<Item>(
+  index: NameIndex<Item>,
+  term: string,
+  isLast: boolean,
+): Map<string, number> {
   const similarities = new Map<string, number>();
   if (isNumber(term) || term.length < MIN_TYPO_TERM_LENGTH || term.length > MAX_TYPO_TERM_LENGTH) {
     return similarities;
   }
   for (const edit of listSingleEdits(term)) {
-    if (term.length >= MIN_TYPO_PREFIX_LENGTH) {
+    if (isLast && term.length >= MIN_TYPO_PREFIX_LENGTH) {
       for (const indexedTerm of index.atPrefix(edit).keys()) {
         if (!similarities.has(indexedTerm)) similarities.set(indexedTerm, SIMILARITY.typoPrefix);
       }

@@ -13,6 +13,10 @@ const REQUIRED_COLUMNS = ['numero', 'rep', 'nom_voie', 'code_postal', 'nom_commu
 /** A file's path, or its uncompressed content. */
 export type AddressSource = string | Buffer;
 
+export function getSourceName(source: AddressSource): string {
+  return typeof source === 'string' ? source : 'the in-memory file';
+}
+
 /** Streams the rows of a Base Adresse Nationale CSV file, plain or gzipped, to `onRow`. */
 export async function readAddressFile(
   source: AddressSource,
@@ -27,9 +31,8 @@ export async function readAddressFile(
       onRow,
     );
   } catch (error) {
-    const name = typeof source === 'string' ? source : 'the in-memory file';
     const reason = error instanceof Error ? error.message : String(error);
-    throw new OperatorError(`Cannot read ${name}: ${reason}`, { cause: error });
+    throw new OperatorError(`Cannot read ${getSourceName(source)}: ${reason}`, { cause: error });
   }
 }
 

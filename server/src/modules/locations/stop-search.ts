@@ -1,6 +1,7 @@
 import { around } from 'geokdbush';
 
 import { computeDistanceM, type Point } from '../../common/geo.js';
+import { appendToGroup } from '../timetables/collections.js';
 import { getStationLines } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
 import { buildNameIndex, type NameDocument, type NameIndex } from './name-index.js';
@@ -18,21 +19,18 @@ const RAIL_LANDMARK_RADIUS_KM = 3;
 export interface StopIndex {
   timetable: Timetable;
   names: NameIndex<Station>;
-  stationCountByName: Map<string, number>;
+  /** The stations whose name no other station has. */
+  uniqueStations: Set<Station>;
 }
 
 export async function buildStopIndex(timetable: Timetable): Promise<StopIndex> {
-  const stationCountByName = new Map<string, number>();
+  const stationsByName = new Map<string, Station[]>();
   const names = await buildNameIndex(timetable.stations, (station) => {
-    const nameKey = createNameKey(station);
-    stationCountByName.set(nameKey, (stationCountByName.get(nameKey) ?? 0) + 1);
+    appendToGroup(stationsByName, splitTerms(station.name).join(' '), station);
     return describeStation(timetable, station);
   });
-  return { timetable, names, stationCountByName };
-}
-
-function createNameKey(station: Station): string {
-  return splitTerms(station.name).join(' ');
+  const uniqueGroups = [...stationsByName.values()].filter((stations) => stations.length === 1);
+  return { timetable, names, uniqueStations: new Set(uniqueGroups.flat()) };
 }
 
 function listRailModes(timetable: Timetable, station: Station): string[] {
@@ -66,10 +64,10 @@ export function searchStops(index: StopIndex, query: NameQuery, origin: Point): 
 
 /** For a bus stop that shares its name, returns a close stop that tells riders which one it is. */
 export function findLandmarkName(index: StopIndex, station: Station): string | null {
-  const { timetable, stationCountByName } = index;
-  const isUnique = (candidate: Station): boolean =>
-    stationCountByName.get(createNameKey(candidate)) === 1;
-  const isRail = (candidate: Station): boolean => listRailModes(timetable, candidate).length > 0;
+  const { timetable, uniqueStations } = index;
+  const isUnique = (candidate: Station): boolean => uniqueStations.has(candidate);
+  const isRail = ({ lineIndexes }: Station): boolean =>
+    lineIndexes.some((lineIndex) => timetable.lines[lineIndex].mode !== 'bus');
   // A station is told apart by its lines.
   if (isUnique(station) || isRail(station)) return null;
 
