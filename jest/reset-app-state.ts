@@ -31,3 +31,6 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
   await AsyncStorage.clear();
 });
+
+// Stops the timers of the queries that set their own gcTime.
+afterAll(() => queryClient.clear());
