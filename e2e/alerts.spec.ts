@@ -15,10 +15,15 @@ import { BELLECOUR } from './support/reports';
 
 const BELL_NAME = 'Me dire quand partir';
 
+function getOnlyItem<Item>(items: Item[]) {
+  expect(items).toHaveLength(1);
+  return items[0] as Item;
+}
+
 /** The OS counts on the page's clock, whose offset the lock screen's departure time gives. */
 async function getScheduledTimes(page: Page, { departure }: Schemas['Alert']) {
-  const [lockScreen] = await listLockScreenDepartures(page);
-  const offsetMs = Date.parse(departure.expectedAt) - lockScreen!.departureAtMs;
+  const lockScreen = getOnlyItem(await listLockScreenDepartures(page));
+  const offsetMs = Date.parse(departure.expectedAt) - lockScreen.departureAtMs;
   return (await listNotifications(page)).map(({ fireAtMs }) =>
     roundToNearestMinutes(fireAtMs + offsetMs).toISOString(),
   );
@@ -37,20 +42,20 @@ test('check 7: a delay of 5 min moves the alert and its notification 5 min later
   await page.getByRole('button', { name: BELL_NAME }).click();
   await page.getByRole('button', { name: 'Activer les notifications' }).click();
   await expect(page.getByText(/^Alerte réglée/)).toBeVisible();
-  const [alert] = await listAlerts(rider.api);
-  expect(await getScheduledTimes(page, alert!)).toEqual([alert!.notifyAt]);
+  const alert = getOnlyItem(await listAlerts(rider.api));
+  expect(await getScheduledTimes(page, alert)).toEqual([alert.notifyAt]);
 
   await api.post('/dev/feed/delay', { networkId: 'lyon', departureKey, delayMin: 5 });
 
-  const [shiftedAlert] = await listAlerts(rider.api);
-  expect(Date.parse(shiftedAlert!.notifyAt) - Date.parse(alert!.notifyAt)).toBe(300_000);
+  const shiftedAlert = getOnlyItem(await listAlerts(rider.api));
+  expect(Date.parse(shiftedAlert.notifyAt) - Date.parse(alert.notifyAt)).toBe(300_000);
   await expect(async () => {
     await page.clock.fastForward('00:31');
     await expect
       .poll(() => listLockScreenDepartures(page), { timeout: 3_000 })
-      .toMatchObject([{ delayText: `+${shiftedAlert!.departure.delayMin} min` }]);
+      .toMatchObject([{ delayText: `+${shiftedAlert.departure.delayMin} min` }]);
   }).toPass();
-  expect(await getScheduledTimes(page, shiftedAlert!)).toEqual([shiftedAlert!.notifyAt]);
+  expect(await getScheduledTimes(page, shiftedAlert)).toEqual([shiftedAlert.notifyAt]);
 });
 
 test('check 8: a third bell opens the Paywall, and a purchase sets it', async ({
@@ -93,6 +98,6 @@ test('a cancelled departure notifies the rider, and a tap opens it', async ({ ap
   await expect
     .poll(() => listNotifications(page))
     .toMatchObject([{ title: 'Départ supprimé', isDelivered: true }]);
-  await tapNotification(page, (await listNotifications(page))[0]!);
+  await tapNotification(page, getOnlyItem(await listNotifications(page)));
   await expect(page).toHaveURL(`/departures/${departureKey}`);
 });

@@ -2,7 +2,6 @@ import Constants from 'expo-constants';
 
 import { registerBackgroundWork } from '@/background-work';
 import { createDeviceServices } from '@/services/device-services';
-import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from './api-url';
 import { createFakeBilling } from './fake-billing';
@@ -12,7 +11,7 @@ const apiUrl = getDevApiUrl(metroUrl.hostname);
 
 export const isPanelVisible = true;
 
-export const services: Services = createDeviceServices({
+export const services = createDeviceServices({
   apiUrl,
   billing: createFakeBilling(apiUrl),
 });

@@ -11,7 +11,7 @@ function toStatus(isPremium: boolean): BillingStatus {
 }
 
 async function getStatus(): Promise<BillingStatus> {
-  const user = await queryClient.fetchQuery({ ...meQuery, staleTime: 0 });
+  const user = await queryClient.query({ ...meQuery, staleTime: 0 });
   return toStatus(user.isPremium);
 }
 

@@ -4,7 +4,8 @@ import type { LocalNotificationService } from '@/services/local-notifications';
 
 const STORAGE_KEY_PREFIX = 'pepin-alert-question:';
 
-export type PermissionQuestion = 'permission' | 'exact';
+export const PERMISSION_QUESTIONS = ['permission', 'exact'] as const;
+export type PermissionQuestion = (typeof PERMISSION_QUESTIONS)[number];
 
 async function findMissingGrant(
   notifications: LocalNotificationService,

@@ -2,6 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 
 import type { NewAlert } from '@/api/alerts';
 
+/** A longer walk means that the rider will start from somewhere else, so the bell asks. */
+export const MAX_WALK_MIN = 60;
+
 /** `walkMin` is null when the rider has no position, and must be asked. */
 export interface AlertRequest extends Omit<NewAlert, 'walkMin'> {
   walkMin: number | null;

@@ -66,8 +66,8 @@ describe('AlertBell', () => {
     );
   });
 
-  it('asks for the walking time when there is no position', async () => {
-    await pressBell({}, null);
+  it.each([null, 61])('asks for the walking time when walkMin is %s', async (walkMin) => {
+    await pressBell({}, walkMin);
 
     expect(router.push).toHaveBeenCalledWith({
       pathname: '/sheets/new-alert',
@@ -95,7 +95,8 @@ describe('NewAlertSheet', () => {
 
   it('sets the alert without the OS prompt when the rider postpones it', async () => {
     const notifications = createFakeNotifications('undetermined');
-    const { user } = await renderSheet({ services: { notifications } });
+    const params = { ...PARAMS, question: 'permission' };
+    const { user } = await renderSheet({ services: { notifications }, params });
 
     await user.press(await screen.findByRole('button', { name: 'Plus tard' }));
 
@@ -105,7 +106,8 @@ describe('NewAlertSheet', () => {
 
   it('opens the exact-alarm settings when Android lacks that grant', async () => {
     const notifications = { ...createFakeNotifications(), canScheduleExactly: async () => false };
-    const { user } = await renderSheet({ services: { notifications } });
+    const params = { ...PARAMS, question: 'exact' };
+    const { user } = await renderSheet({ services: { notifications }, params });
 
     await user.press(await screen.findByRole('button', { name: 'Ouvrir les réglages' }));
 

@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { Redirect } from 'expo-router';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,11 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
-import { findPermissionQuestion, markQuestionAnswered } from './alert-questions';
+import {
+  findPermissionQuestion,
+  markQuestionAnswered,
+  PERMISSION_QUESTIONS,
+} from './alert-questions';
 import type { PermissionQuestion } from './alert-questions';
 import { useAlertRequestParams } from './alert-request';
 import { useAlertStrings } from './alerts.i18n';
@@ -23,24 +27,22 @@ import { WalkTimePicker } from './walk-time-picker';
 const DEFAULT_WALK_MIN = 5;
 
 /** Asks what a bell still needs, in order: walking time, notifications, exact alarms. */
-export function NewAlertSheet(): ReactElement | null {
+export function NewAlertSheet(): ReactElement {
   const t = useAlertStrings();
   const { notifications } = useServices();
   const { setAlert } = useAlertActions();
   const mascotId = useMe().data?.mascotId ?? 'pigeon';
   const request = useAlertRequestParams();
   const [walkMin, setWalkMin] = useState(request?.walkMin ?? DEFAULT_WALK_MIN);
-  const [isWalkKnown, setIsWalkKnown] = useState(request?.walkMin !== null);
-  const question = useQuery({
-    queryKey: ['alert-permission-question'],
-    queryFn: () => findPermissionQuestion(notifications),
-    gcTime: 0,
-  });
+  const params = useLocalSearchParams<{ question?: string }>();
+  const [question, setQuestion] = useState(
+    PERMISSION_QUESTIONS.find((name) => name === params.question),
+  );
 
   async function advance(): Promise<void> {
-    if (await findPermissionQuestion(notifications)) {
-      await question.refetch();
-      setIsWalkKnown(true);
+    const nextQuestion = await findPermissionQuestion(notifications);
+    if (nextQuestion !== null) {
+      setQuestion(nextQuestion);
     } else if (request !== null) {
       navigateBack();
       void setAlert({ ...request, walkMin });
@@ -67,11 +69,7 @@ export function NewAlertSheet(): ReactElement | null {
   if (request === null) {
     return <Redirect href="/alerts" />;
   }
-  if (question.isPending) {
-    return null;
-  }
-  const name = question.data;
-  if (!isWalkKnown || !name) {
+  if (question === undefined) {
     return (
       <Sheet title={t('walk.title')} subtitle={t('walk.message')} closeLabel={t('close')}>
         <WalkTimePicker walkMin={walkMin} onChange={setWalkMin} />
@@ -86,25 +84,25 @@ export function NewAlertSheet(): ReactElement | null {
     );
   }
   return (
-    <Sheet title={t(`${name}.title`)} closeLabel={t('close')}>
+    <Sheet title={t(`${question}.title`)} closeLabel={t('close')}>
       <View style={styles.explanation}>
         <Mascot id={mascotId} />
         <Text variant="bodyLarge" color="textSecondary" align="center">
-          {t(`${name}.message`)}
+          {t(`${question}.message`)}
         </Text>
       </View>
       <View style={styles.actions}>
         <Button
-          label={t(name === 'exact' ? 'openSettings' : 'permission.action')}
+          label={t(question === 'exact' ? 'openSettings' : 'permission.action')}
           size="large"
           isDisabled={answer.isPending}
-          onPress={() => answer.mutate({ name, isAccepted: true })}
+          onPress={() => answer.mutate({ name: question, isAccepted: true })}
         />
         <Button
           label={t('later')}
           variant="ghost"
           isDisabled={answer.isPending}
-          onPress={() => answer.mutate({ name, isAccepted: false })}
+          onPress={() => answer.mutate({ name: question, isAccepted: false })}
         />
       </View>
     </Sheet>

@@ -62,7 +62,7 @@ export async function applyCachedAlerts(services: Services): Promise<void> {
 }
 
 function refetchAlerts(): Promise<boolean> {
-  return queryClient.fetchQuery({ ...alertsQuery, staleTime: 0 }).then(
+  return queryClient.query({ ...alertsQuery, staleTime: 0 }).then(
     () => true,
     () => false,
   );

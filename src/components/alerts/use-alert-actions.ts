@@ -11,7 +11,7 @@ import { playSuccessHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toast-store';
 
 import { findPermissionQuestion } from './alert-questions';
-import { toRouteParams } from './alert-request';
+import { MAX_WALK_MIN, toRouteParams } from './alert-request';
 import type { AlertRequest } from './alert-request';
 import { useAlertStrings } from './alerts.i18n';
 import { applyCachedAlerts, synchronizeAlerts } from './synchronize-alerts';
@@ -96,10 +96,16 @@ export function useAlertActions(): AlertActions {
     setAlert,
     async requestAlert(request) {
       const { walkMin } = request;
-      if (walkMin === null || (await findPermissionQuestion(services.notifications)) !== null) {
-        router.push({ pathname: '/sheets/new-alert', params: toRouteParams(request) });
-      } else {
+      const pathname = '/sheets/new-alert';
+      if (walkMin === null || walkMin > MAX_WALK_MIN) {
+        router.push({ pathname, params: toRouteParams({ ...request, walkMin: null }) });
+        return;
+      }
+      const question = await findPermissionQuestion(services.notifications);
+      if (question === null) {
         await setAlert({ ...request, walkMin });
+      } else {
+        router.push({ pathname, params: { ...toRouteParams(request), question } });
       }
     },
     async removeAlert(alert) {

@@ -6,10 +6,10 @@ import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
+import { MAX_WALK_MIN } from './alert-request';
 import { useAlertStrings } from './alerts.i18n';
 
 const PRESET_WALK_MINUTES = [2, 5, 10, 15];
-const MAX_WALK_MIN = 60;
 
 interface WalkTimePickerProps {
   walkMin: number;

@@ -67,11 +67,13 @@ export function PaywallScreen(): ReactElement {
   }
 
   const freeState = refusedRequest === null ? 'offer' : 'limit';
+  const scheduledAlerts = !isPremium && <ScheduledAlerts onRemoved={retryRefusedAlert} />;
   return (
     <Page title={t('title')} backLabel={t('back')} footer={renderFooter()}>
       <PremiumHero state={isPremium ? 'subscribed' : freeState} />
+      {freeState === 'limit' && scheduledAlerts}
       <PremiumBenefits />
-      {!isPremium && <ScheduledAlerts onRemoved={retryRefusedAlert} />}
+      {freeState === 'offer' && scheduledAlerts}
     </Page>
   );
 }
