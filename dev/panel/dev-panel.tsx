@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { endSession, startSession } from '@/api/me';
 import type { Schemas, User } from '@/api/schemas';
@@ -44,7 +45,8 @@ export function DevPanel(): ReactElement {
   }));
 
   return (
-    <>
+    // The panel is mounted beside the router, whose provider it cannot reach.
+    <SafeAreaProvider style={styles.overlay}>
       <Touchable aria-label="Dev tools" onPress={() => setIsOpen(true)} style={styles.target}>
         <View style={styles.tab}>
           <Icon name="wrench" size={14} color={colors.textMuted} />
@@ -62,11 +64,12 @@ export function DevPanel(): ReactElement {
           { label: 'Sign out', icon: 'logout', onPress: endSession },
         ]}
       />
-    </>
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   target: { position: 'absolute', left: 0, top: '45%', width: 24, minWidth: 24 },
   tab: {
     width: 16,

@@ -41,6 +41,7 @@ export interface RiderOptions {
   path?: string;
   language?: Language;
   viewport?: ViewportSize;
+  hasDevPanel?: boolean;
 }
 
 function getDefaultViewport(): ViewportSize {
@@ -56,7 +57,7 @@ function buildLocalStorage(api: ApiClient, options: RiderOptions): Record<string
   const { network = 'lyon', language = 'fr', email } = options;
   return {
     [API_URL_KEY]: api.url,
-    [PANEL_HIDDEN_KEY]: 'true',
+    ...(!options.hasDevPanel && { [PANEL_HIDDEN_KEY]: 'true' }),
     'pepin-preferences': JSON.stringify({ state: { networkId: network, language }, version: 0 }),
     ...(email && {
       [`${SECURE_STORAGE_PREFIX}pepin-session`]: `${api.user.id} ${api.session.token}`,
