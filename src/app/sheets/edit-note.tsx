@@ -1,0 +1,1 @@
+export { EditNoteSheet as default } from '@/components/report-detail/edit-note-sheet';

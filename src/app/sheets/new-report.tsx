@@ -1,0 +1,1 @@
+export { NewReportSheet as default } from '@/components/new-report/new-report-sheet';
