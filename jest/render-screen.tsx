@@ -49,7 +49,7 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
   });
 
   usePreferencesStore.setState({ networkId });
-  usePositionStore.setState({ permission, position });
+  usePositionStore.setState({ permission, position, precisePosition: null });
   jest.mocked(useLocalSearchParams).mockReturnValue(options.params ?? {});
   if (options.isSignedIn ?? options.me !== undefined) {
     startSession({ token: 'test-token', user: me });

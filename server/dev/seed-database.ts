@@ -1,5 +1,6 @@
 import type { AppContext } from '../src/context.js';
 import { pollTransitFeed } from '../src/modules/realtime/poll-transit-feed.js';
+import { seedDemoDiscussions } from './demo/demo-discussions.js';
 import { seedDemoGame } from './demo/demo-game.js';
 import { seedDemoReports } from './demo/demo-reports.js';
 import { seedDemoRiders } from './demo/demo-riders.js';
@@ -13,6 +14,7 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   if (process.env.SEED_DEMO !== 'false') {
     const riders = await seedDemoRiders(context);
     await seedDemoReports(context, riders);
+    await seedDemoDiscussions(context, riders);
     await seedDemoGame(context, riders);
   }
 }

@@ -41,7 +41,10 @@ export function useCreateComment(
   });
 }
 
-export function useDeleteComment({ id, reportId }: Comment): UseMutationResult<unknown, Error, void> {
+export function useDeleteComment({
+  id,
+  reportId,
+}: Comment): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () =>
       callApi((client) => client.DELETE('/comments/{id}', { params: { path: { id } } })),

@@ -3,7 +3,7 @@ import { useServices } from '@/services/services-context';
 import { storePermission, usePositionStore } from '@/stores/position-store';
 import type { PositionState } from '@/stores/position-store';
 
-interface RiderPosition extends PositionState {
+interface RiderPosition extends Pick<PositionState, 'permission' | 'position'> {
   requestPermission: () => Promise<LocationPermission>;
 }
 

@@ -22,6 +22,15 @@ export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
 }
 
+/** A 401 is not a sign-out: the rider signs in again and resumes what was interrupted. */
+export function subscribeToSignOut(listener: () => void): void {
+  useSessionStore.subscribe(({ session, isRejected }, previous) => {
+    if (session === null && previous.session !== null && !isRejected) {
+      listener();
+    }
+  });
+}
+
 function writeSession(storage: SecureStorage, session: Session | null): Promise<void> {
   return session === null
     ? storage.removeItem(STORAGE_KEY)

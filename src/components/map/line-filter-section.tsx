@@ -25,12 +25,19 @@ function findLines(lines: Line[], searchText: string, firstLineIds: string[]): L
     .sort((left, right) => getRank(left) - getRank(right));
 }
 
-function LineChoices({ lines }: { lines: Line[] }): ReactElement {
+interface LineChoicesProps {
+  lines: Line[];
+  firstLineIds: string[];
+  renderLine: (line: Line) => ReactElement;
+}
+
+/** A network's lines as chips, with a search field when they do not all fit. */
+export function LineChoices({ lines, firstLineIds, renderLine }: LineChoicesProps): ReactElement {
   const t = useMapStrings();
   const [searchText, setSearchText] = useState('');
   // The order is fixed when the sheet opens, so that a chip does not move under the finger.
-  const [firstLineIds] = useState(useReportFilters().lineIds);
-  const matches = findLines(lines, searchText, firstLineIds);
+  const [initialFirstLineIds] = useState(firstLineIds);
+  const matches = findLines(lines, searchText, initialFirstLineIds);
   const remainingCount = matches.length - MAX_CHIP_COUNT;
 
   return (
@@ -45,11 +52,7 @@ function LineChoices({ lines }: { lines: Line[] }): ReactElement {
           onChangeText={setSearchText}
         />
       )}
-      <ChipRow isWrapping>
-        {matches.slice(0, MAX_CHIP_COUNT).map((line) => (
-          <LineFilterChip key={line.id} line={line} />
-        ))}
-      </ChipRow>
+      <ChipRow isWrapping>{matches.slice(0, MAX_CHIP_COUNT).map(renderLine)}</ChipRow>
       {matches.length === 0 && <Text color="textMuted">{t('noLine')}</Text>}
       {remainingCount > 0 && (
         <Text color="textMuted">{t('moreLines', { count: remainingCount })}</Text>
@@ -60,10 +63,17 @@ function LineChoices({ lines }: { lines: Line[] }): ReactElement {
 
 export function LineFilterSection(): ReactElement {
   const t = useMapStrings();
+  const { lineIds } = useReportFilters();
   return (
     <Section title={t('lines')}>
       <QueryView query={useLines()} isCompact>
-        {(lines) => <LineChoices lines={lines} />}
+        {(lines) => (
+          <LineChoices
+            lines={lines}
+            firstLineIds={lineIds}
+            renderLine={(line) => <LineFilterChip key={line.id} line={line} />}
+          />
+        )}
       </QueryView>
     </Section>
   );

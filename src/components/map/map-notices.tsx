@@ -5,6 +5,7 @@ import { useErrorStrings } from '@/api/errors.i18n';
 import { useLiveReports } from '@/api/reports';
 import type { Network } from '@/api/schemas';
 import { StaleDataBanner } from '@/components/common/query-view';
+import { ReportQueueNotices } from '@/components/report-queue/report-queue-notices';
 import { Banner } from '@/ui/banner';
 import { Tag } from '@/ui/tag';
 import { spacing } from '@/ui/tokens';
@@ -18,6 +19,7 @@ export function MapNotices({ network }: { network: Network }): ReactElement {
   return (
     <View style={styles.notices}>
       <StaleDataBanner query={useLiveReports()} isFloating />
+      <ReportQueueNotices />
       {!network.isAvailable && (
         <Banner tone="info" message={tError('NETWORK_UNAVAILABLE')} isFloating />
       )}

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
+import { PendingReportsLayer } from '@/components/report-queue/pending-reports-layer';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { spacing } from '@/ui/tokens';
 
@@ -62,6 +63,7 @@ export function NetworkMap({ camera, topInset, bottomInset }: NetworkMapProps): 
         {viewport && <StationsLayer viewport={viewport} />}
         <RiderLayer />
         <ReportsLayer pins={pins} onZoomRequest={camera.moveTo} />
+        <PendingReportsLayer />
       </MapCanvas>
       {viewport && newestPin && isFocused && !isMoving && (
         <PinPulse pin={newestPin} viewport={viewport} topInset={topInset} />

@@ -52,11 +52,15 @@ export function ReportRow({ report }: { report: Omit<Report, 'lat' | 'lng'> }): 
       onPress={() => router.push(`/reports/${report.id}`)}
       style={styles.row}
     >
-      <ReportTypeIcon type={report.type} size={36} />
+      <View style={isResolved && styles.dimmed}>
+        <ReportTypeIcon type={report.type} size={36} />
+      </View>
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={styles.title}>
-            <Text variant="headline">{typeName}</Text>
+            <Text variant="headline" color={isResolved ? 'textMuted' : 'text'}>
+              {typeName}
+            </Text>
             {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
               <LineBadge key={line.id} line={line} size="small" />
             ))}
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  dimmed: { opacity: 0.4 },
   body: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },

@@ -71,9 +71,16 @@ export function LineToggles({ target, isWaitingForStops }: LineTogglesProps): Re
         hint={target.lineIds.length === 0 ? t('noLineHint') : undefined}
       />
       {isNetworkShown ? (
-        <QueryView query={{ ...linesQuery, error: linesQuery.data ? null : linesQuery.error }} isCompact>
+        <QueryView
+          query={{ ...linesQuery, error: linesQuery.data ? null : linesQuery.error }}
+          isCompact
+        >
           {(lines) => (
-            <LineChoices lines={lines} firstLineIds={target.offeredLineIds} renderLine={renderLine} />
+            <LineChoices
+              lines={lines}
+              firstLineIds={target.offeredLineIds}
+              renderLine={renderLine}
+            />
           )}
         </QueryView>
       ) : (

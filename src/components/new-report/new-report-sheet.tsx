@@ -19,5 +19,9 @@ export function NewReportSheet(): ReactElement {
     setOutcome(nextOutcome);
   }
 
-  return outcome === null ? <ReportFormSheet onDone={showOutcome} /> : <OutcomeSheet {...outcome} />;
+  return outcome === null ? (
+    <ReportFormSheet onDone={showOutcome} />
+  ) : (
+    <OutcomeSheet {...outcome} />
+  );
 }

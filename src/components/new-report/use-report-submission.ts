@@ -43,7 +43,8 @@ export function useReportSubmission(
   const delivery = useMutation({
     mutationFn: deliverReport,
     onMutate: () => setLocatedContent(null),
-    onSuccess: (kind, report) => onDone({ kind, report: { ...report, stopName: stop?.name ?? null } }),
+    onSuccess: (kind, report) =>
+      onDone({ kind, report: { ...report, stopName: stop?.name ?? null } }),
     onSettled: () => setIsSubmitting(false),
   });
 

@@ -8,7 +8,8 @@ export const useReportQueueStrings = createStringsHook('report-queue', {
     delivered_one: 'Votre signalement est parti',
     delivered_other: 'Vos signalements sont partis',
     droppedTitle: 'Signalement non envoyé : {{type}}',
-    droppedMessage: 'Il n’a pas pu partir en 10 minutes. Refaites-le s’il est toujours d’actualité.',
+    droppedMessage:
+      'Il n’a pas pu partir en 10 minutes. Refaites-le s’il est toujours d’actualité.',
     dismiss: 'J’ai compris',
   },
   en: {

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AlertWatcher } from '@/components/alerts/alert-watcher';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { DailyBonusWatcher } from '@/components/game/daily-bonus-watcher';
+import { ReportQueueWatcher } from '@/components/report-queue/report-queue-watcher';
+
 import { LiveReportsWatcher } from './live-reports-watcher';
 import { PositionWatcher } from './position-watcher';
 import { SessionWatcher } from './session-watcher';
@@ -14,6 +16,7 @@ export function BackgroundWatchers(): ReactElement {
       <SessionWatcher />
       <PositionWatcher />
       <LiveReportsWatcher />
+      <ReportQueueWatcher />
       <AlertWatcher />
       <DailyBonusWatcher />
       <BadgeCelebration />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useServices } from '@/services/services-context';
-import { storePermission, usePositionStore } from '@/stores/position-store';
+import { storePermission, storePosition, usePositionStore } from '@/stores/position-store';
 
 /** Keeps the position store current while the app is in the foreground. */
 export function PositionWatcher(): null {
@@ -22,7 +22,7 @@ export function PositionWatcher(): null {
       return undefined;
     }
     const watch = location
-      .watchPosition((position) => usePositionStore.setState({ position }))
+      .watchPosition(storePosition)
       // Location services are off: screens show their state without a position.
       .catch(() => undefined);
     return () => void watch.then((stopWatch) => stopWatch?.());
