@@ -38,8 +38,7 @@ export interface TestLine {
 }
 
 /** The key of a stop is its `stop_id`, and its name unless `name` is given. */
-export type TestStop =
-  [number, number] | { lat: number; lng: number; name?: string; code?: string };
+type TestStop = [number, number] | { lat: number; lng: number; name?: string; code?: string };
 
 export interface TestFeed {
   networkId?: NetworkId;

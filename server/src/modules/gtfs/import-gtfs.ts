@@ -5,7 +5,7 @@ import { loadTimetable, lockTimetable, saveTimetable } from '../timetables/timet
 import { assignEntityIds } from './assign-entity-ids.js';
 import { buildTimetable, type BuiltTimetable, type ImportOptions } from './build-timetable.js';
 
-export interface ImportResult extends BuiltTimetable {
+interface ImportResult extends BuiltTimetable {
   /** False when demo data would have replaced a real timetable. */
   isSaved: boolean;
 }

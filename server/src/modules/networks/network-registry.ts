@@ -23,7 +23,7 @@ export const ModeSchema = z.enum(MODES).openapi('Mode');
 export type Mode = z.infer<typeof ModeSchema>;
 
 /** Overrides the default mode of a GTFS `route_type`. The first matching rule applies. */
-export interface ModeRule {
+interface ModeRule {
   routeType: number;
   /** Matched against `agency_name`. */
   agencyName?: RegExp;

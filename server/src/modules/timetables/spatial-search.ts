@@ -6,7 +6,7 @@ import type { Timetable } from './timetable.js';
 
 const METERS_PER_KM = 1000;
 
-export interface SpatialMatch {
+interface SpatialMatch {
   index: number;
   distanceM: number;
 }

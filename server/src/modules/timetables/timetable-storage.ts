@@ -18,7 +18,7 @@ const GZIP_LEVEL = 3;
 
 const deserializeTimetable: (content: Buffer) => TimetableData = deserialize;
 
-export interface StoredTimetable {
+interface StoredTimetable {
   data: TimetableData;
   version: string;
   importedAt: Date;

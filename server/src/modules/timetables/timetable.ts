@@ -80,7 +80,7 @@ export interface Trips {
 }
 
 /** Times relative to a trip's start, shared by trips. Indexed by profile offset + call position. */
-export interface Profiles {
+interface Profiles {
   arrivalOffsetsSec: Int32Array;
   departureOffsetsSec: Int32Array;
   stopSequences: Int32Array;
