@@ -17,6 +17,8 @@ import {
 } from '../../src/modules/timetables/timetable-storage.js';
 import { runConcurrently } from '../support/api-client.js';
 import { buildImportOptions, importTestFeed, type TestFeed } from '../support/gtfs-feed.js';
+import { spawnEntryPoint } from '../support/server-process.js';
+import { lockTable } from '../support/table-lock.js';
 import { useTestServer } from '../support/test-server.js';
 import { buildFeed, readTestFeed, TRIP } from './fixtures.js';
 
@@ -37,11 +39,16 @@ async function loadLineNames() {
   return stored?.data.lines.map((line) => line.shortName);
 }
 
-async function runImportCommand(feed: TestFeed) {
+async function writeFeedZip(feed: TestFeed) {
   const directory = await mkdtemp(path.join(tmpdir(), 'pepin-gtfs-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const zipPath = path.join(directory, 'feed.zip');
   await writeFile(zipPath, buildImportOptions(feed).zips[0]);
+  return zipPath;
+}
+
+async function runImportCommand(feed: TestFeed) {
+  const zipPath = await writeFeedZip(feed);
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'src/cli.ts', 'import-gtfs', 'lyon', zipPath],
@@ -141,4 +148,27 @@ describe('the import-gtfs command', () => {
       stderr: 'feed.zip has no stop_times.txt\n',
     });
   });
+});
+
+it('refuses to replace a timetable stored in a newer format', async () => {
+  await importLine('A');
+  await server.context.db.update(timetables).set({ formatVersion: 2 });
+
+  await expect(importLine('B')).rejects.toThrow('has format 2; this release reads format 1');
+});
+
+it('keeps the previous timetable when the import is killed while it saves', async () => {
+  await importLine('A');
+  const databaseUrl = server.context.database.url;
+  const lock = await lockTable(databaseUrl, 'timetable_chunks');
+  const zipPath = await writeFeedZip({ lines: [{ shortName: 'B', trips: [TRIP] }] });
+  const command = ['src/cli.ts', 'import-gtfs', 'lyon', zipPath];
+  const { child, exit } = spawnEntryPoint(command, { DATABASE_URL: databaseUrl });
+  await lock.waitUntilBlocking();
+
+  child.kill('SIGKILL');
+  await exit;
+  await lock.unlock();
+
+  expect(await loadLineNames()).toEqual(['A']);
 });

@@ -3,14 +3,15 @@ import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import { gunzip, gzip } from 'node:zlib';
 
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
+import { OperatorError } from '../../common/operator-error.js';
 import type { Executor, Transaction } from '../../db/database.js';
 import { timetableChunks, timetables } from '../../db/schema/timetables.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import type { TimetableData } from './timetable.js';
 
-/** Increment on any change to `TimetableData`: timetables of another format are not loaded. */
+/** A change to `TimetableData` increments this, and `loadTimetable` must convert the older formats. */
 const FORMAT_VERSION = 1;
 /** The driver sends a blob as hexadecimal, so one statement stays under 1 MB. */
 const CHUNK_BYTES = 500_000;
@@ -25,10 +26,7 @@ interface StoredTimetable {
 }
 
 export async function listTimetableVersions(executor: Executor): Promise<Map<string, string>> {
-  const rows = await executor
-    .select()
-    .from(timetables)
-    .where(eq(timetables.formatVersion, FORMAT_VERSION));
+  const rows = await executor.select().from(timetables);
   return new Map(rows.map((row) => [row.networkId, row.version]));
 }
 
@@ -41,12 +39,17 @@ export async function loadTimetable(
     .select({ timetable: timetables, chunk: timetableChunks })
     .from(timetables)
     .innerJoin(timetableChunks, eq(timetableChunks.networkId, timetables.networkId))
-    .where(and(eq(timetables.networkId, networkId), eq(timetables.formatVersion, FORMAT_VERSION)));
+    .where(eq(timetables.networkId, networkId));
   if (rows.length === 0) return undefined;
 
+  const { version, importedAt, formatVersion } = rows[0].timetable;
+  if (formatVersion !== FORMAT_VERSION) {
+    throw new OperatorError(
+      `The timetable of ${networkId} has format ${formatVersion}; this release reads format ${FORMAT_VERSION}. Run a newer release.`,
+    );
+  }
   rows.sort((first, second) => first.chunk.chunkIndex - second.chunk.chunkIndex);
   const content = await promisify(gunzip)(Buffer.concat(rows.map((row) => row.chunk.content)));
-  const { version, importedAt } = rows[0].timetable;
   return { data: deserializeTimetable(content), version, importedAt };
 }
 
