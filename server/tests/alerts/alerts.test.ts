@@ -164,7 +164,21 @@ describe('refresh', () => {
     ]);
   });
 
-  it('keeps the last known delay when the departure vanishes', async () => {
+  it('keeps the last known delay when the departure leaves the feed', async () => {
+    const { user, keys } = await setUpAlert();
+    await addDelay(keys[0], 5);
+    await listAlerts(user);
+
+    server.standIns.transitFeed.getOverrides('lyon').departures.length = 0;
+    await addDelay(keys[1], 1);
+
+    expect((await server.api.get(`/departures/${keys[0]}`)).body.departure.delayMin).toBe(0);
+    expect(await listAlerts(user)).toMatchObject([
+      { status: 'scheduled', notifyAt: '2027-01-12T07:18:00.000Z' },
+    ]);
+  });
+
+  it('keeps the last known delay when the departure leaves the timetable', async () => {
     const { user, keys } = await setUpAlert();
     await addDelay(keys[0], 5);
     await listAlerts(user);

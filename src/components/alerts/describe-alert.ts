@@ -4,7 +4,7 @@ import { formatTimeOfDay } from '@/lib/paris-time';
 
 import type { translateAlert } from './alerts.i18n';
 
-export type AlertPhase = 'waiting' | 'leaveNow' | 'cancelled' | 'departed';
+type AlertPhase = 'waiting' | 'leaveNow' | 'cancelled' | 'departed';
 
 interface AlertTexts {
   /** "A vers Perrache, 08:20" */
