@@ -6,7 +6,7 @@ import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon';
 import { colors, radii } from '@/ui/tokens';
 
-export const LOCATION_ICON_SIZE = 36;
+const LOCATION_ICON_SIZE = 36;
 
 interface LocationIconProps {
   name: IconName;

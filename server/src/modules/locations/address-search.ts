@@ -15,7 +15,7 @@ const HOUSE_NUMBER_QUERIES = [
   new RegExp(`^(?<street>.+) ${HOUSE_NUMBER}$`),
 ];
 
-export interface Address {
+interface Address {
   name: string;
   postcode: string;
   city: string;

@@ -19,7 +19,7 @@ interface AddressImport {
   isDemo: boolean;
 }
 
-export interface AddressSummary extends AddressCounts {
+interface AddressSummary extends AddressCounts {
   streetCount: number;
 }
 

@@ -16,7 +16,7 @@ const MODES_BY_WORD = new Map<string, Mode[]>([
 const LINE_WORDS = new Set(['ligne', 'line']);
 const LETTER_BY_MODE: Partial<Record<Mode, string>> = { metro: 'm', tram: 't' };
 
-export interface LineEntry {
+interface LineEntry {
   line: Line;
   /** The normalised ways to write the line's short name. */
   keys: string[];
