@@ -20,6 +20,7 @@ export type HallOfShame = Schemas['HallOfShame'];
 
 /** The prefix of every query that a stake, a settlement or a change of pack can affect. */
 export const GAME_QUERY_KEY = 'game';
+const DAILY_BONUS_QUERY_KEY = 'daily-bonus';
 
 /** Refetches the game and the user, who holds the balance, the crowns and the pack. */
 export async function refreshGame(): Promise<void> {
@@ -48,9 +49,11 @@ export function usePlaceStake(): UseMutationResult<Stake, Error, Schemas['StakeC
 }
 
 export function usePastStakes(): UseQueryResult<PastStake[]> {
+  const query = { network: useNetworkId() };
   return useQuery({
-    queryKey: [GAME_QUERY_KEY, 'stakes'],
-    queryFn: async () => (await callApi((client) => client.GET('/game/stakes'))).items,
+    queryKey: [GAME_QUERY_KEY, 'stakes', query],
+    queryFn: async () =>
+      (await callApi((client) => client.GET('/game/stakes', { params: { query } }))).items,
     enabled: useSession() !== null,
   });
 }
@@ -83,14 +86,19 @@ export function useHallOfShame(month?: string): UseQueryResult<HallOfShame> {
 }
 
 /** The call is idempotent, so a query can repeat it on each return to the foreground. */
-export function useDailyBonus(
-  day: string,
-  isEnabled: boolean,
-): UseQueryResult<Schemas['DailyBonus']> {
+export function useDailyBonus(isEnabled: boolean): UseQueryResult<Schemas['DailyBonus']> {
   const userId = useSession()?.userId;
   return useQuery({
-    queryKey: ['daily-bonus', userId, day],
+    queryKey: [DAILY_BONUS_QUERY_KEY, userId],
     queryFn: () => callApi((client) => client.POST('/game/daily-bonus')),
     enabled: isEnabled && userId !== undefined,
   });
+}
+
+/** A claim in flight is kept: only its answer says that the bonus was granted. */
+export function refreshDailyBonus(): Promise<void> {
+  return queryClient.invalidateQueries(
+    { queryKey: [DAILY_BONUS_QUERY_KEY] },
+    { cancelRefetch: false },
+  );
 }

@@ -68,18 +68,16 @@ function simulateDay(
   const leader = standings.find(({ lineId, score }) => score > 0 && lineIds.includes(lineId));
   const winningLineId = isSettled ? (leader?.lineId ?? null) : null;
 
-  const stakes: StakeRow[] = players
-    .filter((player) => pickInteger(`${id}/${player.email}`, 3) > 0)
-    .map((player) => ({
-      id: `${id}-${player.id.slice(0, 18)}`,
-      predictionId: id,
-      userId: player.id,
-      packId: player.packId,
-      lineId: lineIds[pickInteger(`${id}/${player.email}/line`, 7) % lineIds.length],
-      amount: STAKE_AMOUNTS[pickInteger(`${id}/${player.email}/amount`, STAKE_AMOUNTS.length)],
-      payoutCrowns: null,
-      createdAt: opensAt,
-    }));
+  const stakes: StakeRow[] = players.map((player) => ({
+    id: `${id}-${player.id.slice(0, 18)}`,
+    predictionId: id,
+    userId: player.id,
+    packId: player.packId,
+    lineId: lineIds[pickInteger(`${id}/${player.email}/line`, 7) % lineIds.length],
+    amount: STAKE_AMOUNTS[pickInteger(`${id}/${player.email}/amount`, STAKE_AMOUNTS.length)],
+    payoutCrowns: null,
+    createdAt: opensAt,
+  }));
   const candidates = lineIds.map((lineId, displayIndex) => {
     const lineStakes = stakes.filter((stake) => stake.lineId === lineId);
     const findScore = (scores: typeof standings): number =>

@@ -172,9 +172,14 @@ export async function seedDemoGame(context: CoreContext, demoRiders: UserRow[]):
   const players = testUser ? [...riders, testUser] : riders;
   const demoDates = listDemoDates(now);
   const days = demoTimetables.flatMap((timetable) =>
-    simulateDays(timetable, demoDates, ({ date, isSettled }) =>
-      isSettled && date >= firstRecentDate ? players : riders,
-    ),
+    simulateDays(timetable, demoDates, ({ date, isSettled }) => {
+      const dayRiders = riders.filter(
+        ({ email }) => pickInteger(`${email}/${timetable.networkId}/${date}`, 4) > 0,
+      );
+      return testUser && isSettled && date >= firstRecentDate
+        ? [...dayRiders, testUser]
+        : dayRiders;
+    }),
   );
   const monthDays = filterMonth(days, month);
 

@@ -106,7 +106,7 @@ describe('GET /game/stakes', () => {
     await settleAt(server, '2027-01-13T08:00+01:00');
     await postStake(user, 'C', 40);
 
-    const { body } = await user.get('/game/stakes');
+    const { body } = await user.get('/game/stakes?network=lyon');
 
     expect(body.items).toMatchObject([
       { date: '2027-01-13', line: { shortName: 'C' }, outcome: 'pending' },

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     borderRadius: radii.lg,
     borderWidth: 1,
+    overflow: 'hidden',
     borderColor: colors.gold,
     backgroundColor: toneColors.gold.background,
     boxShadow: shadows.dialog,

@@ -79,9 +79,16 @@ export function CandidateRow(props: CandidateRowProps): ReactElement {
           </Text>
         </View>
         <ProgressBar ratio={ratio} color={line.color} />
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
+        <View style={styles.captions}>
+          <Text variant="caption" color="textSecondary" style={styles.detail}>
+            {detail}
+          </Text>
+          {candidate.score === null && (
+            <Text variant="caption" color="textSecondary">
+              {t('shareUnit')}
+            </Text>
+          )}
+        </View>
       </View>
     </>
   );
@@ -125,5 +132,7 @@ const styles = StyleSheet.create({
   badge: { minWidth: 42, alignItems: 'center' },
   texts: { flex: 1, gap: spacing.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  captions: { flexDirection: 'row', gap: spacing.xs },
+  detail: { flex: 1 },
   value: { marginLeft: 'auto' },
 });

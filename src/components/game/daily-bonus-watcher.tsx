@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { refreshAchievements } from '@/api/badges';
-import { refreshGame, useDailyBonus } from '@/api/game';
+import { refreshDailyBonus, refreshGame, useDailyBonus } from '@/api/game';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useNow } from '@/hooks/use-now';
 import { formatParisDate } from '@/lib/paris-time';
@@ -15,13 +15,17 @@ const DAY_CHECK_INTERVAL_MS = 60_000;
 export function DailyBonusWatcher(): null {
   const t = useGameStrings();
   const day = formatParisDate(useNow(DAY_CHECK_INTERVAL_MS), 'fr-FR', {});
-  const bonus = useDailyBonus(day, useIsForeground()).data;
+  const bonus = useDailyBonus(useIsForeground()).data;
 
   const announceBonus = useEffectEvent((grantedFleez: number) => {
     showToast(t('dailyBonus', { value: grantedFleez }), 'success');
     void refreshGame();
     void refreshAchievements();
   });
+
+  useEffect(() => {
+    void refreshDailyBonus();
+  }, [day]);
 
   useEffect(() => {
     if (bonus !== undefined && bonus.grantedFleez > 0) announceBonus(bonus.grantedFleez);

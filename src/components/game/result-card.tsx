@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  wonCard: { backgroundColor: toneColors.gold.background },
+  wonCard: { overflow: 'hidden', backgroundColor: toneColors.gold.background },
   texts: { flex: 1 },
   heading: {
     flexDirection: 'row',

@@ -21,6 +21,8 @@ import { getHallOfShame } from './hall-of-shame.js';
 import { getLeaderboards, listMonthWinners } from './leaderboards.js';
 import { listRecentStakes, placeStake } from './stake-service.js';
 
+const NetworkQuerySchema = z.object({ network: NetworkIdSchema });
+
 export const gameRoutes = createRouter();
 
 gameRoutes.openapi(
@@ -28,7 +30,7 @@ gameRoutes.openapi(
     method: 'get',
     path: '/game',
     ...OPTIONALLY_SIGNED_IN,
-    request: { query: z.object({ network: NetworkIdSchema }) },
+    request: { query: NetworkQuerySchema },
     responses: { 200: describeJson(GameSchema, "The network's predictions"), ...ERROR_RESPONSES },
   }),
   async (c) => {
@@ -53,12 +55,16 @@ gameRoutes.openapi(
     method: 'get',
     path: '/game/stakes',
     ...SIGNED_IN,
+    request: { query: NetworkQuerySchema },
     responses: {
       200: describeJson(createListSchema(PastStakeSchema), "The user's latest stakes"),
       ...ERROR_RESPONSES,
     },
   }),
-  async (c) => c.json({ items: await listRecentStakes(c.var.context, c.var.user.id) }, 200),
+  async (c) => {
+    const { network } = c.req.valid('query');
+    return c.json({ items: await listRecentStakes(c.var.context, c.var.user.id, network) }, 200);
+  },
 );
 
 gameRoutes.openapi(
@@ -103,7 +109,7 @@ gameRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/game/hall-of-shame',
-    request: { query: z.object({ network: NetworkIdSchema, month: MonthSchema.optional() }) },
+    request: { query: NetworkQuerySchema.extend({ month: MonthSchema.optional() }) },
     responses: {
       200: describeJson(HallOfShameSchema, "A month's most reported lines"),
       ...ERROR_RESPONSES,

@@ -14,6 +14,7 @@ export const StakeSchema = z
     id: IdSchema,
     predictionId: IdSchema,
     userId: IdSchema,
+    packId: IdSchema.nullable(),
     lineId: IdSchema,
     amount: z.int(),
     payoutCrowns: z.int().nullable(),

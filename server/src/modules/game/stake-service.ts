@@ -14,12 +14,18 @@ import {
 } from '../../db/schema/game.js';
 import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
+import type { NetworkId } from '../networks/network-registry.js';
 import { lockUser } from '../users/user-service.js';
 import { getClosesAt } from './game-calendar.js';
 import { findLineResponse } from './game-lines.js';
 import type { PastStake, Prediction, Stake, StakeCreation } from './game-schemas.js';
 
 const RECENT_STAKE_COUNT = 30;
+
+interface StakeFilter {
+  networkId?: NetworkId;
+  maxCount?: number;
+}
 
 export function getPredictionStatus(prediction: PredictionRow, now: Date): Prediction['status'] {
   if (prediction.settledAt !== null) {
@@ -43,6 +49,7 @@ function serializeStake(stake: StakeRow, prediction: PredictionRow, userId: stri
     id: stake.id,
     predictionId: stake.predictionId,
     userId,
+    packId: stake.packId,
     lineId: stake.lineId,
     amount: stake.amount,
     payoutCrowns: stake.payoutCrowns,
@@ -68,20 +75,27 @@ export async function findStake(
 export async function listStakes(
   { db }: CoreContext,
   userId: string,
-  maxCount = Number.MAX_SAFE_INTEGER,
+  { networkId, maxCount = Number.MAX_SAFE_INTEGER }: StakeFilter = {},
 ): Promise<Stake[]> {
   const rows = await db
     .select({ stake: stakes, prediction: predictions })
     .from(stakes)
     .innerJoin(predictions, eq(predictions.id, stakes.predictionId))
-    .where(eq(stakes.userId, userId))
+    .where(and(eq(stakes.userId, userId), networkId && eq(predictions.networkId, networkId)))
     .orderBy(desc(stakes.createdAt))
     .limit(maxCount);
   return rows.map(({ stake, prediction }) => serializeStake(stake, prediction, userId));
 }
 
-export async function listRecentStakes(context: CoreContext, userId: string): Promise<PastStake[]> {
-  const recentStakes = await listStakes(context, userId, RECENT_STAKE_COUNT);
+export async function listRecentStakes(
+  context: CoreContext,
+  userId: string,
+  networkId: NetworkId,
+): Promise<PastStake[]> {
+  const recentStakes = await listStakes(context, userId, {
+    networkId,
+    maxCount: RECENT_STAKE_COUNT,
+  });
   return recentStakes.flatMap((stake) => {
     const line = findLineResponse(context, stake.lineId);
     return line ? [{ ...stake, line }] : [];
