@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 
+import type { ReportDetail } from '@/api/report-detail';
 import type { Line, Network, Report, Stop, User } from '@/api/schemas';
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -80,6 +81,20 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
     commentCount: 0,
     flagCount: 0,
     isResolved: false,
+    ...overrides,
+  };
+}
+
+/** The report of buildReport, as a rider other than its author reads it. */
+export function buildReportDetail(overrides: Partial<ReportDetail> = {}): ReportDetail {
+  return {
+    ...buildReport(),
+    author: { kind: 'anonymous' },
+    isOwn: false,
+    hasThanked: false,
+    hasVotedResolved: false,
+    resolutionVoteCount: 0,
+    confirmingRiderCount: 0,
     ...overrides,
   };
 }

@@ -14,6 +14,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual<{ FlatList: object }>('react-native').FlatList,
 }));

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 
 import type { Schemas } from '@/api/schemas';
@@ -19,6 +20,12 @@ function buildErrorReply(status: number, code: string, retryAfterS = 0) {
   return { status, headers, json: { error: { code, message: code } } };
 }
 
+/** A rider's first report earns a badge, whose card covers the top of the screen. */
+async function waitUntilBadgeHidden(page: Page) {
+  await expect(page.getByText('Nouveau badge')).toBeVisible();
+  await expect(page.getByText('Nouveau badge')).toBeHidden();
+}
+
 test('report sheet', async ({ api, openRider }) => {
   await createReport(api, { type: 'incident' });
   const rider = await openRider({ position: NEAR_BELLECOUR, email: createEmail() });
@@ -36,6 +43,7 @@ test('report sheet', async ({ api, openRider }) => {
   await rider.capture('report-sheet-note-required');
 
   await sheet.getByRole('radio', { name: 'Travaux' }).click();
+  await sheet.getByRole('button', { name: 'Ajouter une note' }).click();
   await sheet.getByRole('textbox').fill('Escalier mécanique fermé côté place.');
   await rider.capture('report-sheet-filled');
   await sheet.getByRole('button', { name: 'Fermer' }).click();
@@ -43,7 +51,7 @@ test('report sheet', async ({ api, openRider }) => {
   await page.getByRole('button', { name: 'Continuer' }).click();
 
   await sheet.getByRole('button', { name: /^Envoyer/ }).click();
-  await expect(page.getByText('Signalement envoyé')).toBeVisible();
+  await waitUntilBadgeHidden(page);
   await rider.capture('report-sheet-sent');
   await page.getByRole('button', { name: 'Terminé' }).click();
 
@@ -79,12 +87,13 @@ test('report sheet without a usable position', async ({ openRider }) => {
   await deniedRider.capture('report-sheet-permission-denied');
 });
 
-test('offline queue', async ({ openRider }) => {
+test('offline queue', async ({ api, openRider }) => {
   const rider = await openRider({ position: { lat: 45.7706, lng: 4.8633 }, email: createEmail() });
   const { page } = rider;
   const sheet = await openReportSheet(page);
   await expect(sheet.getByRole('radio', { name: /^Charpennes/ })).toBeChecked();
-  await rider.setOffline(true);
+  // Only the API fails: the browser still has to download the pin's image.
+  await page.route(`${api.url}/**`, (route) => route.abort());
   await pressAndHold(sheet.getByRole('radio', { name: 'Travaux' }));
   await expect(page.getByText('En attente du réseau')).toBeVisible();
   await rider.capture('report-sheet-queued');
@@ -131,7 +140,7 @@ test('own report', async ({ api, openRider }) => {
   const { page } = rider;
   await pressAndHold((await openReportSheet(page)).getByRole('radio', { name: 'Anomalie' }));
   await page.getByRole('button', { name: 'Voir le détail' }).click();
-  await expect(page.getByText('Pas encore de message')).toBeVisible();
+  await waitUntilBadgeHidden(page);
   await rider.capture('report-detail-own');
   const path = new URL(page.url()).pathname;
   const detail = await rider.api.get<Schemas['ReportDetail']>(path);

@@ -22,7 +22,7 @@ const DEMO_DISCUSSIONS: Partial<Record<ReportType, DemoDiscussion>> = {
     thankCount: 6,
     thread: [
       { text: 'Je confirme, les agents font sortir tout le monde du quai.' },
-      { text: 'Ils annoncent une heure de reprise ?', parentIndex: 0 },
+      { text: 'Ils annoncent une heure de reprise ?', parentIndex: 0 },
       { text: 'Pas avant vingt minutes, d’après le conducteur.', parentIndex: 1 },
       { text: 'Dans l’autre sens, ça roule au ralenti.' },
     ],
@@ -33,7 +33,7 @@ const DEMO_DISCUSSIONS: Partial<Record<ReportType, DemoDiscussion>> = {
   lost_item: {
     thankCount: 1,
     thread: [
-      { text: 'C’est sûrement la mienne ! L’accueil ferme à quelle heure ?' },
+      { text: 'C’est sûrement la mienne ! L’accueil ferme à quelle heure ?' },
       { text: 'À 19 h en semaine.', parentIndex: 0 },
     ],
   },

@@ -72,7 +72,10 @@ describe('preselection', () => {
     ['no line at an interchange', {}, []],
     ['the line that opened the sheet', { lineId: LINE_D.id }, [LINE_D.id]],
   ])('selects %s', async (_name, params, lineIds) => {
-    const { api } = await renderSheet({ params, routes: { 'GET /stops': { items: [INTERCHANGE] } } });
+    const { api } = await renderSheet({
+      params,
+      routes: { 'GET /stops': { items: [INTERCHANGE] } },
+    });
 
     await longPressType('Incident');
 

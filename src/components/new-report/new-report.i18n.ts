@@ -2,7 +2,7 @@ import { createStringsHook } from '@/lib/i18n';
 
 export const useNewReportStrings = createStringsHook('new-report', {
   fr: {
-    title: 'Que se passe-t-il ?',
+    title: 'Que se passe-t-il ?',
     longPressHint: 'Un appui long envoie aussitôt.',
     type: 'Type de signalement',
     'typeHint.delay': 'Rame en retard, à l’arrêt ou ralentie',
@@ -27,7 +27,7 @@ export const useNewReportStrings = createStringsHook('new-report', {
     optionalNote: 'Note (facultative)',
     requiredNote: 'Description (obligatoire)',
     notePlaceholder: 'Direction, annonce entendue, durée…',
-    lostItemPlaceholder: 'Quel objet, de quelle couleur, où ?',
+    lostItemPlaceholder: 'Quel objet, de quelle couleur, où ?',
     textTooLong: '{{max}} caractères au maximum.',
     pinNote: 'Le repère sera placé à votre position, pas sur l’arrêt.',
     permissionMessage: 'Votre position sert à placer le signalement sur la carte.',
@@ -41,13 +41,13 @@ export const useNewReportStrings = createStringsHook('new-report', {
     sendNow: 'Envoyer aussitôt',
     sendAnyway: 'Envoyer quand même',
     sendIn: 'Envoyer dans {{wait}}',
-    discardTitle: 'Abandonner votre note ?',
+    discardTitle: 'Abandonner votre note ?',
     discard: 'Abandonner',
     keepEditing: 'Continuer',
     'outcomeTitle.sent': 'Signalement envoyé',
     'outcomeTitle.queued': 'En attente du réseau',
     'outcomeTitle.thanked': 'Signalement confirmé',
-    'outcomeMessage.sent': 'Merci ! Les autres voyageurs le voient déjà.',
+    'outcomeMessage.sent': 'Merci ! Les autres voyageurs le voient déjà.',
     'outcomeMessage.queued':
       'Il partira dès le retour du réseau, si Pépin est ouvert dans les 10 minutes.',
     'outcomeMessage.thanked': 'Votre merci indique aux autres que c’est toujours d’actualité.',

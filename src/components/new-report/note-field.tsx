@@ -20,10 +20,17 @@ interface NoteFieldProps {
   note: string;
   /** A missing note is an error only once the rider has tried to send. */
   isSubmitted: boolean;
+  autoFocus?: boolean;
   onChange: (note: string) => void;
 }
 
-export function NoteField({ type, note, isSubmitted, onChange }: NoteFieldProps): ReactElement {
+export function NoteField({
+  type,
+  note,
+  isSubmitted,
+  autoFocus,
+  onChange,
+}: NoteFieldProps): ReactElement {
   const t = useNewReportStrings();
   const tError = useErrorStrings();
   const isRequired = type === 'lost_item';
@@ -40,7 +47,7 @@ export function NoteField({ type, note, isSubmitted, onChange }: NoteFieldProps)
       label={isRequired ? t('requiredNote') : t('optionalNote')}
       placeholder={isRequired ? t('lostItemPlaceholder') : t('notePlaceholder')}
       multiline
-      autoFocus
+      autoFocus={autoFocus}
       maxCharacterCount={MAX_TEXT_LENGTH}
       error={getError()}
       value={note}

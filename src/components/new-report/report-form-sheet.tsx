@@ -93,6 +93,7 @@ export function ReportFormSheet({ onDone }: ReportFormSheetProps): ReactElement 
             type={type}
             note={note}
             isSubmitted={isSubmitted}
+            autoFocus
             onChange={(text) => {
               setIsNoteOpen(true);
               setNote(text);

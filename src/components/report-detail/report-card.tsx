@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportDetail } from '@/api/report-detail';
 import type { Report } from '@/api/schemas';
 import { useFormatters } from '@/hooks/use-formatters';
-import { formatTimeOfDay } from '@/lib/paris-time';
 import { MascotAvatar } from '@/ui/drawings/mascot';
 import { ProgressBar } from '@/ui/progress-bar';
 import { REPORT_TYPE_STYLES } from '@/ui/report-types';
@@ -17,14 +16,14 @@ import { useReportDetailStrings } from './report-detail.i18n';
 import { ReportLinks, ReportMapPreview } from './report-location';
 import { useAuthorIdentity } from './use-author-identity';
 
-function AuthorLine({ author, isOwn, createdAt }: ReportDetail): ReactElement {
+function AuthorLine({ author, isOwn }: ReportDetail): ReactElement {
   const t = useReportDetailStrings();
   const { name, mascotId } = useAuthorIdentity(author);
   return (
     <View style={styles.row}>
       <MascotAvatar id={mascotId} size={28} />
       <Text color="textSecondary" style={styles.fill}>
-        {name} · {formatTimeOfDay(createdAt)}
+        {name}
       </Text>
       {isOwn && <Tag label={t('ownReport')} tone="info" />}
     </View>

@@ -125,7 +125,11 @@ describe('thread', () => {
     await user.press(screen.getByRole('button', { name: 'Publier' }));
 
     const [first, second] = api.requests.filter(({ route }) => route === COMMENT_ROUTE);
-    expect(first?.body).toEqual({ id: expect.any(String), text: 'Ça repart', parentId: 'comment-1' });
+    expect(first?.body).toEqual({
+      id: expect.any(String),
+      text: 'Ça repart',
+      parentId: 'comment-1',
+    });
     expect(second?.body).toEqual(first?.body);
   });
 

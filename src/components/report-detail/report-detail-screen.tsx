@@ -13,6 +13,7 @@ import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryView, StaleDataBanner } from '@/components/common/query-view';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
+import { formatTimeOfDay } from '@/lib/paris-time';
 import { EmptyState } from '@/ui/empty-state';
 import { Page } from '@/ui/page';
 import { ReportTypeIcon } from '@/ui/report-type-icon';
@@ -70,7 +71,7 @@ function ReportPage({ report, banner }: ReportPageProps): ReactElement {
   return (
     <Page
       title={tCommon(`reportType.${report.type}`)}
-      subtitle={formatAge(report.createdAt, now)}
+      subtitle={`${formatAge(report.createdAt, now)} · ${formatTimeOfDay(report.createdAt)}`}
       titleLeading={<ReportTypeIcon type={report.type} size={38} />}
       backLabel={tCommon('back')}
       action={detail && <ReportMenu report={detail} />}

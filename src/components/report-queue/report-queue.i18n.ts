@@ -2,12 +2,12 @@ import { createStringsHook } from '@/lib/i18n';
 
 export const useReportQueueStrings = createStringsHook('report-queue', {
   fr: {
-    pendingPin: 'En attente : {{type}}',
-    pending_one: 'En attente : {{count}} signalement à envoyer',
-    pending_other: 'En attente : {{count}} signalements à envoyer',
+    pendingPin: 'En attente : {{type}}',
+    pending_one: 'En attente : {{count}} signalement à envoyer',
+    pending_other: 'En attente : {{count}} signalements à envoyer',
     delivered_one: 'Votre signalement est parti',
     delivered_other: 'Vos signalements sont partis',
-    droppedTitle: 'Signalement non envoyé : {{type}}',
+    droppedTitle: 'Signalement non envoyé : {{type}}',
     droppedMessage:
       'Il n’a pas pu partir en 10 minutes. Refaites-le s’il est toujours d’actualité.',
     dismiss: 'J’ai compris',
