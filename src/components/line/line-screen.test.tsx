@@ -130,7 +130,7 @@ describe('reports', () => {
 });
 
 it('opens the report sheet with the line selected', async () => {
-  const { user } = await renderLine();
+  const { user } = await renderLine({}, { isSignedIn: true });
 
   await user.press(await screen.findByRole('button', { name: 'Signaler sur cette ligne' }));
 

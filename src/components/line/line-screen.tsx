@@ -6,6 +6,7 @@ import { useLineDetail, useLinesById } from '@/api/lines';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { useLineLabels } from '@/components/common/use-line-labels';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
+import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { setNetworkId, useNetworkId } from '@/stores/preferences-store';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -20,6 +21,7 @@ import { StopsSection } from './stops-section';
 
 export function LineScreen(): ReactElement {
   const t = useLineStrings();
+  const requireSignIn = useRequireSignIn();
   const tCommon = useCommonStrings();
   const { formatLineName, formatTermini } = useLineLabels();
   const params = useLocalSearchParams<{ lineId: string }>();
@@ -57,7 +59,11 @@ export function LineScreen(): ReactElement {
           <Button
             label={t('report')}
             icon="plus"
-            onPress={() => router.push({ pathname: '/sheets/new-report', params: { lineId } })}
+            onPress={() =>
+              requireSignIn(() =>
+                router.push({ pathname: '/sheets/new-report', params: { lineId } }),
+              )
+            }
           />
         )
       }

@@ -71,10 +71,7 @@ export function LineToggles({ target, isWaitingForStops }: LineTogglesProps): Re
         hint={target.lineIds.length === 0 ? t('noLineHint') : undefined}
       />
       {isNetworkShown ? (
-        <QueryView
-          query={{ ...linesQuery, error: linesQuery.data ? null : linesQuery.error }}
-          isCompact
-        >
+        <QueryView query={linesQuery} isCompact>
           {(lines) => (
             <LineChoices
               lines={lines}

@@ -34,8 +34,8 @@ function listSentReports(api: FakeApi) {
   return api.requests.filter(({ route }) => route === 'POST /reports').map(({ body }) => body);
 }
 
-async function longPressType(name: string) {
-  await act(async () => fireEvent(screen.getByRole('radio', { name }), 'longPress'));
+function longPressType(name: string) {
+  fireEvent(screen.getByRole('radio', { name }), 'longPress');
 }
 
 function advanceTime(durationMs: number) {
@@ -48,7 +48,7 @@ describe('preselection', () => {
   it("sends the nearest stop, its only line and the device's position on a long press", async () => {
     const { api } = await renderSheet();
 
-    await longPressType('Retard');
+    longPressType('Retard');
 
     await screen.findByText('Signalement envoyé');
     expect(listSentReports(api)).toMatchObject([
@@ -61,7 +61,8 @@ describe('preselection', () => {
     const stopsReply = new Promise<object>((resolve) => (resolveStops = resolve));
     const { api } = await renderSheet({ routes: { 'GET /stops': () => stopsReply } });
 
-    await longPressType('Retard');
+    longPressType('Retard');
+    await act(async () => undefined);
     resolveStops({ items: [buildStop()] });
 
     await screen.findByText('Signalement envoyé');
@@ -77,7 +78,7 @@ describe('preselection', () => {
       routes: { 'GET /stops': { items: [INTERCHANGE] } },
     });
 
-    await longPressType('Incident');
+    longPressType('Incident');
 
     await screen.findByText('Signalement envoyé');
     expect(listSentReports(api)).toMatchObject([{ lineIds }]);
@@ -87,7 +88,7 @@ describe('preselection', () => {
     const { api, user } = await renderSheet({ routes: { 'GET /stops': { items: [] } } });
 
     await user.press(await screen.findByRole('checkbox', { name: 'Métro D' }));
-    await longPressType('Retard');
+    longPressType('Retard');
 
     await screen.findByText('Signalement envoyé');
     expect(listSentReports(api)).toMatchObject([{ lineIds: [LINE_D.id] }]);
@@ -102,7 +103,7 @@ describe('position', () => {
     jest.useFakeTimers();
     const { api } = await renderSheet({ position: { ...POSITION, ...overrides } });
 
-    await longPressType('Retard');
+    longPressType('Retard');
     await advanceTime(8_100);
 
     expect(screen.getByText('Position trop imprécise')).toBeOnTheScreen();
@@ -117,7 +118,7 @@ describe('position', () => {
       storePosition({ lat: 45.77, lng: 4.85, accuracyM: 900, timestampMs: Date.now() });
     });
 
-    await longPressType('Retard');
+    longPressType('Retard');
 
     await screen.findByText('Signalement envoyé');
     expect(listSentReports(api)).toMatchObject([{ lat: 45.758, accuracyM: 30 }]);
@@ -136,16 +137,16 @@ describe('sending', () => {
   it('asks for the note of a lost item', async () => {
     const { api } = await renderSheet();
 
-    await longPressType('Objet perdu');
+    longPressType('Objet perdu');
 
-    expect(screen.getByText('Décrivez l’objet perdu en quelques mots.')).toBeOnTheScreen();
+    expect(await screen.findByText('Décrivez l’objet perdu en quelques mots.')).toBeOnTheScreen();
     expect(listSentReports(api)).toEqual([]);
   });
 
   it('opens Sign-in for a signed-out rider, and keeps the type', async () => {
     await renderSheet({ isSignedIn: false });
 
-    await longPressType('Travaux');
+    longPressType('Travaux');
 
     expect(router.push).toHaveBeenCalledWith('/sign-in');
     expect(screen.getByRole('radio', { name: 'Travaux' })).toBeChecked();
@@ -157,7 +158,7 @@ describe('sending', () => {
     await user.press(screen.getByRole('button', { name: 'Ajouter une note' }));
     fireEvent.changeText(screen.getByLabelText('Note (facultative)'), 'Portes bloquées');
 
-    await longPressType('Incident');
+    longPressType('Incident');
 
     await screen.findByText(/^Vous êtes trop loin/);
     expect(screen.getByDisplayValue('Portes bloquées')).toBeOnTheScreen();
@@ -169,7 +170,7 @@ describe('sending', () => {
   ])('counts Retry-After down for %d ms', async (elapsedMs, name) => {
     jest.useFakeTimers();
     await renderSheet({ routes: { 'POST /reports': replyWithError(429, 'REPORT_COOLDOWN', 90) } });
-    await longPressType('Retard');
+    longPressType('Retard');
     await screen.findByRole('button', { name: 'Envoyer dans 1:30' });
 
     await advanceTime(elapsedMs);
@@ -183,7 +184,7 @@ describe('sending', () => {
   ])('queues the report after %s', async (_name, reply) => {
     await renderSheet({ routes: { 'POST /reports': reply } });
 
-    await longPressType('Retard');
+    longPressType('Retard');
 
     expect(await screen.findByText('En attente du réseau')).toBeOnTheScreen();
   });

@@ -101,15 +101,15 @@ export function ReportDetailScreen(): ReactElement {
   const liveReport = liveQuery.data?.find(({ id }) => id === reportId);
   useStreamInvalidation(reportId, liveReport);
 
-  const { error } = detailQuery;
+  const { error, isFetching, refetch } = detailQuery;
   const unavailableCode = UNAVAILABLE_CODES.find(
     (code) => error instanceof ApiError && error.code === code,
   );
   const report = detailQuery.data ?? liveReport;
   if (report !== undefined && unavailableCode === undefined) {
     const { dataUpdatedAt } = detailQuery.data ? detailQuery : liveQuery;
-    const banner = <StaleDataBanner query={{ ...detailQuery, data: report, dataUpdatedAt }} />;
-    return <ReportPage report={report} banner={banner} />;
+    const query = { data: report, dataUpdatedAt, error, isFetching, refetch };
+    return <ReportPage report={report} banner={<StaleDataBanner query={query} />} />;
   }
 
   return (
