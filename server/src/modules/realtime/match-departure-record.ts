@@ -44,4 +44,9 @@ export function matchDepartureRecord(
     isSkipped: record.cancelled,
     track: record.track ?? undefined,
   });
+  // No record can name the last call, since nothing departs from it: it follows the one before.
+  const lastPosition = call.trip.pattern.platformIndexes.length - 1;
+  if (call.position === lastPosition - 1 && record.cancelled) {
+    update.callUpdates.set(lastPosition, { isSkipped: true });
+  }
 }
