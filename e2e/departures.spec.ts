@@ -9,7 +9,9 @@ import { BELLECOUR } from './support/reports';
 /** 400 m from the terminus of line A, which is a walk of 7 min. */
 const NORTH_OF_LA_SOIE = { lat: 45.7646, lng: 4.922 };
 
-test('check 1: with location denied, the map is on Lyon and Nearby asks for a stop', async ({ openRider }) => {
+test('check 1: with location denied, the map is on Lyon and Nearby asks for a stop', async ({
+  openRider,
+}) => {
   const { page } = await openRider({ network: null });
   await page.getByRole('button', { name: /Lyon/ }).click();
   await page.getByRole('button', { name: 'Activer la position' }).click();
@@ -22,11 +24,17 @@ test('check 1: with location denied, the map is on Lyon and Nearby asks for a st
   await page.getByRole('button', { name: /^Foch/ }).click();
   await expect(page.getByRole('heading', { name: 'Foch' })).toBeVisible();
   await page.reload();
-  await page.getByRole('button', { name: /^Métro A vers Perrache.*Foch/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Métro A vers Perrache.*Foch/ })
+    .last()
+    .click();
   await expect(page.getByRole('button', { name: /^Cordeliers, \d\d:\d\d$/ })).toBeVisible();
 });
 
-test('check 6: a departure in 4 min at a stop 7 min away is not catchable', async ({ api, openRider }) => {
+test('check 6: a departure in 4 min at a stop 7 min away is not catchable', async ({
+  api,
+  openRider,
+}) => {
   const { items } = await api.get<Schemas['DepartureList']>(
     '/departures?network=lyon&stopId=lyon-vaulx-en-velin-la-soie',
   );
@@ -42,7 +50,10 @@ test('check 6: a departure in 4 min at a stop 7 min away is not catchable', asyn
   await expect(page.getByText('7 min · À temps').first()).toBeVisible();
 });
 
-test('a failing feed leaves the last data with its time, and nothing is live', async ({ api, openRider }) => {
+test('a failing feed leaves the last data with its time, and nothing is live', async ({
+  api,
+  openRider,
+}) => {
   await api.setClock('2027-01-12T07:00:00Z');
   await api.post('/dev/feed/failure', { networkId: 'lyon', isFailing: true });
   await api.setClock('2027-01-12T07:05:30Z');

@@ -14,7 +14,10 @@ const CHATELET_RER = '/departures?network=ile-de-france&stopId=ile-de-france-cha
 const getRows = (page: Page) => page.getByRole('button', { name: /^(Métro|RER|Tram|Bus) .* vers/ });
 
 /** Replaces fields of every list, for the states that a sample network never reaches. */
-async function overrideList(page: Page, getOverrides: (list: DepartureList) => Partial<DepartureList>) {
+async function overrideList(
+  page: Page,
+  getOverrides: (list: DepartureList) => Partial<DepartureList>,
+) {
   await page.route(/\/departures\?/, async (route) => {
     const response = await route.fetch();
     const list = (await response.json()) as DepartureList;
@@ -25,9 +28,15 @@ async function overrideList(page: Page, getOverrides: (list: DepartureList) => P
 
 async function disruptTrains(api: ApiClient) {
   const { items } = await api.get<DepartureList>(CHATELET_RER);
-  const [, cancelled, delayed] = items.filter((item) => !item.cancelled).map((item) => item.departureKey);
+  const [, cancelled, delayed] = items
+    .filter((item) => !item.cancelled)
+    .map((item) => item.departureKey);
   await api.post('/dev/feed/cancel', { networkId: 'ile-de-france', departureKey: cancelled });
-  await api.post('/dev/feed/delay', { networkId: 'ile-de-france', departureKey: delayed, delayMin: 4 });
+  await api.post('/dev/feed/delay', {
+    networkId: 'ile-de-france',
+    departureKey: delayed,
+    delayMin: 4,
+  });
   return { cancelled, delayed };
 }
 
@@ -43,7 +52,11 @@ test('nearby and departure', async ({ api, openRider }) => {
   await expect(getRows(page).first()).toBeVisible();
   await rider.capture('nearby');
 
-  await rider.api.post('/alerts', { networkId: 'ile-de-france', departureKey: delayed, walkMin: 1 });
+  await rider.api.post('/alerts', {
+    networkId: 'ile-de-france',
+    departureKey: delayed,
+    walkMin: 1,
+  });
   await page.reload();
   await page.getByRole('checkbox', { name: 'RER' }).click();
   await expect(page.getByText('Supprimé').first()).toBeVisible();
@@ -87,7 +100,13 @@ test('nearby by data source', async ({ openRider }) => {
 
   await overrideList(page, ({ items }) => ({
     source: 'scheduled',
-    items: items.map((item) => ({ ...item, expectedAt: item.scheduledAt, delayMin: 0, liveUntil: null, airConditioned: null })),
+    items: items.map((item) => ({
+      ...item,
+      expectedAt: item.scheduledAt,
+      delayMin: 0,
+      liveUntil: null,
+      airConditioned: null,
+    })),
   }));
   await expect(page.getByText('Horaires théoriques')).toBeVisible();
   await rider.capture('nearby-scheduled');
@@ -103,7 +122,15 @@ test('nearby by data source', async ({ openRider }) => {
   await overrideList(page, ({ items }) => ({
     source: 'scheduled',
     items: [],
-    firstDeparture: { ...items[0], expectedAt, scheduledAt: expectedAt, catchable: true, catchableUntil: expectedAt, delayMin: 0, liveUntil: null },
+    firstDeparture: {
+      ...items[0],
+      expectedAt,
+      scheduledAt: expectedAt,
+      catchable: true,
+      catchableUntil: expectedAt,
+      delayMin: 0,
+      liveUntil: null,
+    },
   }));
   await expect(page.getByText('Plus de départ pour l’instant')).toBeVisible();
   await rider.capture('nearby-service-ended');

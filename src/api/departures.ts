@@ -5,17 +5,16 @@ import type {
   UseQueryOptions,
   UseQueryResult,
 } from '@tanstack/react-query';
-import { hoursToMilliseconds } from 'date-fns';
 
 import type { Coordinates } from '@/lib/geo';
 import { usePositionStore } from '@/stores/position-store';
 import { useNetworkId } from '@/stores/preferences-store';
 
 import { callApi } from './client';
+import { queryClient } from './query-client';
 import type { NetworkId, Schemas } from './schemas';
 
 const REFRESH_INTERVAL_MS = 30_000;
-const GC_TIME_MS = hoursToMilliseconds(2);
 
 export type Departure = Schemas['Departure'];
 export type DepartureStatus = Pick<Schemas['DepartureList'], 'source' | 'updatedAt' | 'isStale'>;
@@ -24,7 +23,8 @@ export type DepartureStatus = Pick<Schemas['DepartureList'], 'source' | 'updated
 type WithOrigin<Body> = Body & { origin: Coordinates | null };
 export type DeparturePage = WithOrigin<Schemas['DepartureList']>;
 export type DepartureDetail = WithOrigin<Schemas['DepartureDetail']>;
-export type DeparturesQuery = UseInfiniteQueryResult<InfiniteData<DeparturePage>>;
+type DeparturePages = InfiniteData<DeparturePage>;
+export type DeparturesQuery = UseInfiniteQueryResult<DeparturePages>;
 
 export interface DepartureFilters {
   /** Empty keeps every mode. */
@@ -80,16 +80,27 @@ export function useDepartures({
   const network = useNetworkId();
   const hasPosition = usePositionStore((state) => state.position !== null);
   return useInfiniteQuery({
-    queryKey: ['departures', network, stopId, filters],
+    queryKey: ['departures', network, stopId ?? null, filters],
     queryFn: ({ pageParam }: { pageParam: string | null }) =>
       fetchDeparturePage(network, stopId, filters, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: isEnabled && (stopId !== undefined || hasPosition),
     refetchInterval: REFRESH_INTERVAL_MS,
-    gcTime: GC_TIME_MS,
     meta: { persist: !hasDepartureFilters(filters), isPublic: true },
   });
+}
+
+/** Each refresh requests every cached page again, so the pages left behind by a scroll are dropped. */
+export function dropLaterDeparturePages(networkId: NetworkId, stopId?: string): void {
+  const queryKey = ['departures', networkId, stopId ?? null];
+  for (const { queryKey: key } of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { data, dataUpdatedAt, error } = queryClient.getQueryState<DeparturePages>(key) ?? {};
+    if (data && data.pages.length > 1 && !error) {
+      const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+      queryClient.setQueryData(key, firstPage, { updatedAt: dataUpdatedAt });
+    }
+  }
 }
 
 function createDepartureQuery(departureKey: string): UseQueryOptions<DepartureDetail> {
@@ -104,7 +115,6 @@ function createDepartureQuery(departureKey: string): UseQueryOptions<DepartureDe
       return { ...detail, origin };
     },
     refetchInterval: REFRESH_INTERVAL_MS,
-    gcTime: GC_TIME_MS,
     meta: { persist: true, isPublic: true },
   };
 }

@@ -8,7 +8,8 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-const FIRST_TRIP = 'Perrache 08:05, Bellecour 08:10, Foch 08:14-08:15 (no drop-off), Vaulx-en-Velin 08:30';
+const FIRST_TRIP =
+  'Perrache 08:05, Bellecour 08:10, Foch 08:14-08:15 (no drop-off), Vaulx-en-Velin 08:30';
 const LINE_A: TestLine = {
   shortName: 'A',
   trips: [
@@ -64,11 +65,15 @@ it('still finds a departure after it has left', async () => {
 it('keeps the key through a delay and a change of track', async () => {
   await importRecords(server, 'departures', [buildDepartureRecord({ track: '4' })]);
 
-  expect((await getDetail(departureKey)).departure).toMatchObject({ departureKey, delayMin: 5, track: '4' });
+  expect((await getDetail(departureKey)).departure).toMatchObject({
+    departureKey,
+    delayMin: 5,
+    track: '4',
+  });
 });
 
 it('keeps the key through an edition with other trip and route ids', async () => {
-  const trips = ['Bellecour 08:01, Perrache 08:06', { id: 'new-trip', calls: FIRST_TRIP }];
+  const trips = [{ id: 'new-trip', calls: FIRST_TRIP }, 'Bellecour 08:01, Perrache 08:06'];
   await importTestFeed(server.context, { lines: [{ shortName: 'A', id: 'new-route', trips }] });
 
   expect(formatDeparture((await getDetail(departureKey)).departure)).toBe('A 08:10');
@@ -103,7 +108,9 @@ it.each([
   'gives air conditioning $expected when the line has $lineValue and the feed $feedValue',
   async ({ lineValue, feedValue, expected }) => {
     await setAirConditioning(server.context, 'lyon-metro-a', lineValue);
-    await importRecords(server, 'departures', [buildDepartureRecord({ airConditioned: feedValue })]);
+    await importRecords(server, 'departures', [
+      buildDepartureRecord({ airConditioned: feedValue }),
+    ]);
     await server.refreshStores();
 
     expect((await getDetail(departureKey)).departure.airConditioned).toBe(expected);

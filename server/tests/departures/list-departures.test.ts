@@ -26,14 +26,22 @@ function importMetroAndBus() {
     stops: STOPS,
     lines: [
       { shortName: 'A', trips: ['Bellecour 08:05, Vaulx 08:20', 'Bellecour 08:10, Vaulx 08:25'] },
-      { shortName: 'C3', mode: 'bus', trips: ['Cordeliers 08:05, Vaulx 08:30', 'Cordeliers 08:07, Vaulx 08:32'] },
+      {
+        shortName: 'C3',
+        mode: 'bus',
+        trips: ['Cordeliers 08:05, Vaulx 08:30', 'Cordeliers 08:07, Vaulx 08:32'],
+      },
     ],
   });
 }
 
 describe('at a stop', () => {
   it('lists the next 60 minutes in order', async () => {
-    await importTrips(...['09:01', '09:00', '08:20', '08:00', '07:59'].map((time) => `Bellecour ${time}, Vaulx 09:30`));
+    await importTrips(
+      ...['09:01', '09:00', '08:20', '08:00', '07:59'].map(
+        (time) => `Bellecour ${time}, Vaulx 09:30`,
+      ),
+    );
 
     expect(await listDepartures(server, AT_BELLECOUR)).toEqual(['A 08:00', 'A 08:20', 'A 09:00']);
   });
@@ -120,7 +128,9 @@ describe('at a stop', () => {
       ],
     });
 
-    const { body } = await server.api.get('/departures?network=ile-de-france&stopId=ile-de-france-nation');
+    const { body } = await server.api.get(
+      '/departures?network=ile-de-france&stopId=ile-de-france-nation',
+    );
 
     expect(body.items).toMatchObject([{ track: '2' }, { track: null }]);
   });
@@ -144,18 +154,25 @@ describe('around a position', () => {
   it('finds no stop beyond 800 m', async () => {
     await importTrips('Foch 08:05, Vaulx 08:15');
 
-    expect(await getDepartures(server, RIDER)).toMatchObject({ items: [], stopCount: 0, firstDeparture: null });
+    expect(await getDepartures(server, RIDER)).toMatchObject({
+      items: [],
+      stopCount: 0,
+      firstDeparture: null,
+    });
   });
 
   it.each([
     ['08:04:00', false],
     ['08:06:59', false],
     ['08:07:00', true],
-  ])('at 08:00 and 7 min away, marks a departure at %s as catchable: %s', async (time, catchable) => {
-    await importTrips(`Cordeliers ${time}, Vaulx 08:30`);
+  ])(
+    'at 08:00 and 7 min away, marks a departure at %s as catchable: %s',
+    async (time, catchable) => {
+      await importTrips(`Cordeliers ${time}, Vaulx 08:30`);
 
-    expect((await getDepartures(server, RIDER)).items).toMatchObject([{ walkMin: 7, catchable }]);
-  });
+      expect((await getDepartures(server, RIDER)).items).toMatchObject([{ walkMin: 7, catchable }]);
+    },
+  );
 
   it('measures the walk to the platform and not to the centre of its station', async () => {
     await importTestFeed(server.context, {
@@ -163,7 +180,9 @@ describe('around a position', () => {
         south: { lat: 45.7605, lng: 4.83, name: 'Bellecour' },
         north: { lat: 45.7613, lng: 4.83, name: 'Bellecour' },
       },
-      lines: [{ shortName: 'A', trips: ['south 08:05, Vaulx 08:30', 'north 08:06, Perrache 08:30'] }],
+      lines: [
+        { shortName: 'A', trips: ['south 08:05, Vaulx 08:30', 'north 08:06, Perrache 08:30'] },
+      ],
     });
 
     const { items } = await getDepartures(server, `${AT_BELLECOUR}&${RIDER}`);
@@ -192,7 +211,12 @@ describe('around a position', () => {
 
     const rest = await listDepartures(server, `${RIDER}&cursor=${nextCursor}`);
 
-    expect([...items.map(formatDeparture), ...rest]).toEqual(['A 08:05', 'C3 08:05', 'C3 08:07', 'A 08:10']);
+    expect([...items.map(formatDeparture), ...rest]).toEqual([
+      'A 08:05',
+      'C3 08:05',
+      'C3 08:07',
+      'A 08:10',
+    ]);
   });
 
   it('keeps a cursor valid after the first page has left', async () => {
@@ -200,7 +224,10 @@ describe('around a position', () => {
     const { nextCursor } = await getDepartures(server, `${RIDER}&limit=2`);
     server.clock.advance({ minutes: 6 });
 
-    expect(await listDepartures(server, `${RIDER}&cursor=${nextCursor}`)).toEqual(['C3 08:07', 'A 08:10']);
+    expect(await listDepartures(server, `${RIDER}&cursor=${nextCursor}`)).toEqual([
+      'C3 08:07',
+      'A 08:10',
+    ]);
   });
 });
 

@@ -4,7 +4,12 @@ import { importRealtime } from '../../src/modules/realtime/import-realtime.js';
 import type { FeedKind } from '../../src/modules/realtime/transit-feed.js';
 import { buildDepartureRecord, getDepartures, listDepartures } from '../support/departures.js';
 import { importTestFeed } from '../support/gtfs-feed.js';
-import { deleteDocuments, encodeGtfsRealtime, toInstant, writeFeedFile } from '../support/realtime.js';
+import {
+  deleteDocuments,
+  encodeGtfsRealtime,
+  toInstant,
+  writeFeedFile,
+} from '../support/realtime.js';
 import { spawnEntryPoint } from '../support/server-process.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -15,12 +20,17 @@ const FEED = {
   lines: [
     {
       shortName: 'A',
-      trips: ['Bellecour 08:10, Foch 08:15, Vaulx-en-Velin 08:30', 'Bellecour 08:10, Perrache 08:15'],
+      trips: [
+        'Bellecour 08:10, Foch 08:15, Vaulx-en-Velin 08:30',
+        'Bellecour 08:10, Perrache 08:15',
+      ],
     },
   ],
 };
 const DELAY_CAPTURE = encodeGtfsRealtime([{ tripUpdate: { trip: { tripId: 'A-1' }, delay: 120 } }]);
-const ALERT_CAPTURE = encodeGtfsRealtime([{ alert: { headerText: { translation: [{ text: 'Grève' }] } } }]);
+const ALERT_CAPTURE = encodeGtfsRealtime([
+  { alert: { headerText: { translation: [{ text: 'Grève' }] } } },
+]);
 
 async function importFile(fileName: string, content: Uint8Array | string, kind?: FeedKind) {
   const filePath = await writeFeedFile(fileName, content);
@@ -73,9 +83,17 @@ it('counts what it ignores in a capture', async () => {
     { trip: { tripId: 'unknown' }, delay: 60 },
   ];
 
-  const { counts } = await importFile('feed.pb', encodeGtfsRealtime(tripUpdates.map((tripUpdate) => ({ tripUpdate }))));
+  const { counts } = await importFile(
+    'feed.pb',
+    encodeGtfsRealtime(tripUpdates.map((tripUpdate) => ({ tripUpdate }))),
+  );
 
-  expect(counts).toMatchObject({ implausibleDelays: 1, repeatedTrips: 1, unmatchedStops: 1, unmatchedUpdates: 1 });
+  expect(counts).toMatchObject({
+    implausibleDelays: 1,
+    repeatedTrips: 1,
+    unmatchedStops: 1,
+    unmatchedUpdates: 1,
+  });
 });
 
 it('keeps the trip updates when it imports alerts', async () => {
@@ -103,9 +121,19 @@ it.each([
   ['HTML', 'feed.pb', '<!doctype html><title>502</title>', 'Cannot import'],
   ['no bytes', 'feed.pb', '', 'header is missing'],
   ['truncated bytes', 'feed.pb', DELAY_CAPTURE.subarray(0, -3), 'index out of range'],
-  ['a differential feed', 'feed.pb', encodeGtfsRealtime([], { incrementality: 'DIFFERENTIAL' }), 'expected FULL_DATASET'],
+  [
+    'a differential feed',
+    'feed.pb',
+    encodeGtfsRealtime([], { incrementality: 'DIFFERENTIAL' }),
+    'expected FULL_DATASET',
+  ],
   ['a JSON object', 'feed.json', '{}', 'not an array of records'],
-  ['an invalid record', 'feed.json', JSON.stringify([buildDepartureRecord({ expectedAt: '08:15' })]), 'record 0.expectedAt is invalid'],
+  [
+    'an invalid record',
+    'feed.json',
+    JSON.stringify([buildDepartureRecord({ expectedAt: '08:15' })]),
+    'record 0.expectedAt is invalid',
+  ],
 ])('refuses %s and keeps the stored data', async (_, fileName, content, message) => {
   await importFile('trips.pb', DELAY_CAPTURE);
 
@@ -116,7 +144,9 @@ it.each([
 });
 
 it('refuses a file past the size limit', async () => {
-  await expect(importFile('feed.pb', Buffer.alloc(15_000_001))).rejects.toThrow('the maximum is 15000000');
+  await expect(importFile('feed.pb', Buffer.alloc(15_000_001))).rejects.toThrow(
+    'the maximum is 15000000',
+  );
 });
 
 it('serves the stored data from another instance', async () => {
@@ -136,7 +166,11 @@ it('applies the stored data to a new edition of the timetable', async () => {
   });
   await server.refreshStores();
 
-  expect(await listDepartures(server, AT_BELLECOUR)).toEqual(['1 08:05', 'A 08:10', 'A 08:10 at 08:12']);
+  expect(await listDepartures(server, AT_BELLECOUR)).toEqual([
+    '1 08:05',
+    'A 08:10',
+    'A 08:10 at 08:12',
+  ]);
 });
 
 it('imports a file through the import-realtime command', async () => {

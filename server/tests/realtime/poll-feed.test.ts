@@ -39,7 +39,9 @@ function getBellecourDepartures() {
 }
 
 beforeAll(() =>
-  importTestFeed(server.context, { lines: [{ shortName: 'A', trips: ['Bellecour 08:10, Foch 08:15'] }] }),
+  importTestFeed(server.context, {
+    lines: [{ shortName: 'A', trips: ['Bellecour 08:10, Foch 08:15'] }],
+  }),
 );
 beforeEach(() => deleteDocuments(server));
 afterAll(() => {
@@ -48,11 +50,16 @@ afterAll(() => {
 });
 
 it('reads the configured URL with its headers when the jobs run', async () => {
-  handleRequest = ({ headers }, response) => response.writeHead(headers.apikey ? 200 : 401).end(CAPTURE);
+  handleRequest = ({ headers }, response) =>
+    response.writeHead(headers.apikey ? 200 : 401).end(CAPTURE);
 
   await server.runJobs();
 
-  expect(await getBellecourDepartures()).toMatchObject({ source: 'realtime', isStale: false, items: [{ delayMin: 2 }] });
+  expect(await getBellecourDepartures()).toMatchObject({
+    source: 'realtime',
+    isStale: false,
+    items: [{ delayMin: 2 }],
+  });
 });
 
 it.each<[string, RequestListener, number?]>([
@@ -80,7 +87,10 @@ it.each<[string, RequestListener, number?]>([
 it('serves the timetable as scheduled when the feed has never answered', async () => {
   await poll((_, response) => response.writeHead(500).end());
 
-  expect(await getBellecourDepartures()).toMatchObject({ source: 'scheduled', items: [{ liveUntil: null }] });
+  expect(await getBellecourDepartures()).toMatchObject({
+    source: 'scheduled',
+    items: [{ liveUntil: null }],
+  });
 });
 
 it('is fresh again after the next good read', async () => {
@@ -102,7 +112,10 @@ it("logs a failure without the feed's key", async () => {
 it.each([
   ['text that is not JSON', 'lyon=trips'],
   ['an unknown kind', JSON.stringify([{ ...SETTING, kind: 'vehicles' }])],
-  ['a URL with a password', JSON.stringify([{ ...SETTING, url: 'https://user:password@feed.example' }])],
+  [
+    'a URL with a password',
+    JSON.stringify([{ ...SETTING, url: 'https://user:password@feed.example' }]),
+  ],
   ['two URLs of one kind', JSON.stringify([SETTING, SETTING])],
 ])('refuses a REALTIME_FEEDS setting with %s', (_, setting) => {
   expect(FeedSettingsSchema.safeParse(setting).success).toBe(false);

@@ -15,7 +15,11 @@ describe('on a sample network', () => {
   const server = useTestServer();
 
   beforeAll(async () => {
-    await importGtfs(server.context.db, { networkId: 'lyon', zips: [buildSampleGtfs(LYON)], isDemo: true });
+    await importGtfs(server.context.db, {
+      networkId: 'lyon',
+      zips: [buildSampleGtfs(LYON)],
+      isDemo: true,
+    });
     await server.refreshStores();
     await server.runJobs();
   });
@@ -28,7 +32,10 @@ describe('on a sample network', () => {
   }
 
   it('says that its data is a demo', async () => {
-    expect(await getDepartures(server, AT_BELLECOUR)).toMatchObject({ source: 'demo', isStale: false });
+    expect(await getDepartures(server, AT_BELLECOUR)).toMatchObject({
+      source: 'demo',
+      isStale: false,
+    });
   });
 
   it('gives a trip the same record at a later read', () => {
@@ -78,7 +85,10 @@ describe('on a real timetable that replaced a sample network', () => {
   it('invents no message and drops those of the sample', async () => {
     await server.runJobs();
 
-    expect((await server.api.get('/traffic-messages?network=lyon')).body).toMatchObject({ items: [], source: 'unavailable' });
+    expect((await server.api.get('/traffic-messages?network=lyon')).body).toMatchObject({
+      items: [],
+      source: 'unavailable',
+    });
   });
 
   it('leaves imported trip updates alone', async () => {

@@ -2,7 +2,10 @@ import type { Departure } from '../../src/modules/departures/departures-schemas.
 import { toInstant } from './realtime.js';
 import type { TestServer } from './test-server.js';
 
-const timeFormat = new Intl.DateTimeFormat('fr-FR', { timeZone: 'Europe/Paris', timeStyle: 'medium' });
+const timeFormat = new Intl.DateTimeFormat('fr-FR', {
+  timeZone: 'Europe/Paris',
+  timeStyle: 'medium',
+});
 
 export async function getDepartures({ api }: TestServer, query: string) {
   return (await api.get(`/departures?network=lyon&${query}`)).body;

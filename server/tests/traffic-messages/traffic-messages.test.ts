@@ -1,7 +1,14 @@
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { importTestFeed } from '../support/gtfs-feed.js';
-import { deleteDocuments, encodeGtfsRealtime, importDocument, importRecords, toInstant, toUnixTime } from '../support/realtime.js';
+import {
+  deleteDocuments,
+  encodeGtfsRealtime,
+  importDocument,
+  importRecords,
+  toInstant,
+  toUnixTime,
+} from '../support/realtime.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -19,7 +26,16 @@ function importAlerts(...overrides: object[]) {
 
 function buildRecord(id: string, overrides = {}) {
   const from = toInstant('07:00');
-  return { id, lineIds: ['lyon-metro-a'], title: 'Travaux', body: '', severity: 'info', from, to: null, ...overrides };
+  return {
+    id,
+    lineIds: ['lyon-metro-a'],
+    title: 'Travaux',
+    body: '',
+    severity: 'info',
+    from,
+    to: null,
+    ...overrides,
+  };
 }
 
 async function getMessages(query = '') {
@@ -41,13 +57,23 @@ beforeAll(() =>
 beforeEach(() => deleteDocuments(server));
 
 it('says that no feed has been read', async () => {
-  expect(await getMessages()).toEqual({ items: [], source: 'unavailable', updatedAt: null, isStale: true });
+  expect(await getMessages()).toEqual({
+    items: [],
+    source: 'unavailable',
+    updatedAt: null,
+    isStale: true,
+  });
 });
 
 it('says that nothing is announced after a header-only feed', async () => {
   await importAlerts();
 
-  expect(await getMessages()).toEqual({ items: [], source: 'realtime', updatedAt: '2027-01-12T07:00:00.000Z', isStale: false });
+  expect(await getMessages()).toEqual({
+    items: [],
+    source: 'realtime',
+    updatedAt: '2027-01-12T07:00:00.000Z',
+    isStale: false,
+  });
 });
 
 it('is stale once the last read is more than 10 min old', async () => {
@@ -100,7 +126,13 @@ it.each([
 });
 
 it.each([
-  [[{ text: 'Works', language: 'en' }, { text: 'Travaux', language: 'fr-FR' }], 'Travaux'],
+  [
+    [
+      { text: 'Works', language: 'en' },
+      { text: 'Travaux', language: 'fr-FR' },
+    ],
+    'Travaux',
+  ],
   [[{ text: 'Works', language: 'en' }, { text: 'Travaux' }], 'Travaux'],
   [[{ text: '  TR/T2/Coupe/2BX ARTS-GARE' }], 'Ligne coupée à Pl. Europe ce matin.'],
   [[], 'Ligne coupée à Pl. Europe ce matin.'],

@@ -1,10 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { hasDepartureFilters, NO_DEPARTURE_FILTERS, useDepartures } from '@/api/departures';
-import type { Departure, DeparturePage } from '@/api/departures';
+import { hasDepartureFilters, NO_DEPARTURE_FILTERS } from '@/api/departures';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryError, StaleDataBanner } from '@/components/common/query-view';
 import { useNow } from '@/hooks/use-now';
@@ -16,18 +14,12 @@ import { colors, MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
 import { DataStatusLine, StaleFeedBanner } from './data-status';
 import { DepartureFilterChips } from './departure-filter-chips';
 import { DepartureList } from './departure-list';
-import { COUNTDOWN_INTERVAL_MS, getDepartureTiming } from './departure-timing';
+import { COUNTDOWN_INTERVAL_MS } from './departure-timing';
 import { useDepartureStrings } from './departures.i18n';
 import { NoDepartures } from './no-departures';
-import { useWalkingTimes } from './use-walking-times';
+import { useBoardDepartures } from './use-board-departures';
 
 const SKELETON_ROW_COUNT = 8;
-
-/** A departure that slips between two page requests comes back in the later page. */
-function listUniqueDepartures(pages: DeparturePage[]): Departure[] {
-  const departures = pages.flatMap(({ items }) => items);
-  return [...new Map(departures.map((item) => [item.departureKey, item])).values()];
-}
 
 /** The departures of a stop, or of the rider's surroundings, with their filters and status. */
 export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
@@ -35,26 +27,14 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
   const tCommon = useCommonStrings();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
   const [filters, setFilters] = useState(NO_DEPARTURE_FILTERS);
-  const query = useDepartures({ stopId, filters, isEnabled: useIsFocused() });
+  const { query, shownQuery, departures, firstDeparture, refetch } = useBoardDepartures(
+    stopId,
+    filters,
+    now,
+  );
   const page = query.data?.pages[0];
-  // The chips and the status stay in place while a newly filtered list loads.
-  const unfilteredQuery = useDepartures({ stopId, isEnabled: false });
-  const headerPage = page ?? unfilteredQuery.data?.pages[0];
+  const shownPage = shownQuery.data?.pages[0];
   const isNearby = stopId === undefined;
-
-  function refetch(): void {
-    if (query.isEnabled) {
-      void query.refetch();
-    }
-  }
-
-  const applyWalkingTime = useWalkingTimes(page?.origin, refetch);
-  const departures = listUniqueDepartures(query.data?.pages ?? [])
-    .map(applyWalkingTime)
-    .filter((departure) => {
-      const { hasDeparted, isCatchable } = getDepartureTiming(departure, now);
-      return !hasDeparted && !(filters.isCatchableOnly && isCatchable === false);
-    });
   const hasRows = departures.length > 0;
 
   function renderPlaceholder(): ReactElement {
@@ -68,7 +48,7 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
     return (
       <NoDepartures
         hasStopInRange={!isNearby || page.stopCount > 0}
-        firstDeparture={page.firstDeparture && applyWalkingTime(page.firstDeparture)}
+        firstDeparture={firstDeparture}
         now={now}
         onClearFilters={
           hasDepartureFilters(filters) ? () => setFilters(NO_DEPARTURE_FILTERS) : undefined
@@ -79,16 +59,16 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
 
   return (
     <>
-      {headerPage && headerPage.stopCount > 0 && (
+      {shownPage && shownPage.stopCount > 0 && (
         <View>
           <DepartureFilterChips
-            availableModes={headerPage.modes}
+            availableModes={shownPage.modes}
             hasCatchableChip={isNearby}
             filters={filters}
             onChange={setFilters}
           />
           <View style={styles.status}>
-            <DataStatusLine status={headerPage} query={page ? query : unfilteredQuery} now={now} />
+            <DataStatusLine status={shownPage} query={shownQuery} now={now} />
             <IconButton
               icon="refresh"
               label={t('refresh')}
@@ -96,12 +76,14 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
               onPress={refetch}
             />
           </View>
-          {hasRows && (query.isError || headerPage.isStale) && (
+          {hasRows && (query.isError || shownPage.isStale) && (
             <View style={styles.banner}>
               {query.isError ? (
-                <StaleDataBanner query={query} />
+                <StaleDataBanner
+                  query={{ ...shownQuery, error: query.error, refetch: query.refetch }}
+                />
               ) : (
-                <StaleFeedBanner status={headerPage} now={now} />
+                <StaleFeedBanner status={shownPage} now={now} />
               )}
             </View>
           )}
@@ -114,7 +96,7 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
           query={query}
           departures={departures}
           now={now}
-          hasStopNames={isNearby}
+          stopId={stopId}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>

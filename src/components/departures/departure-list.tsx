@@ -3,8 +3,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { dropLaterDeparturePages } from '@/api/departures';
 import type { Departure, DeparturesQuery } from '@/api/departures';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { useNetworkId } from '@/stores/preferences-store';
 import { Divider } from '@/ui/divider';
 import { SkeletonList } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
@@ -22,7 +24,8 @@ interface DepartureListProps {
   query: DeparturesQuery;
   departures: Departure[];
   now: Date;
-  hasStopNames: boolean;
+  /** Absent for the list around the rider, whose rows name their stop. */
+  stopId?: string;
 }
 
 function ListFooter({ query }: { query: DeparturesQuery }): ReactElement | null {
@@ -31,7 +34,7 @@ function ListFooter({ query }: { query: DeparturesQuery }): ReactElement | null 
   if (query.isError) {
     return null;
   }
-  if (query.hasNextPage) {
+  if (query.hasNextPage || query.isPending) {
     return <SkeletonList label={tCommon('loading')} rowCount={2} />;
   }
   return (
@@ -45,8 +48,9 @@ export function DepartureList({
   query,
   departures,
   now,
-  hasStopNames,
+  stopId,
 }: DepartureListProps): ReactElement {
+  const networkId = useNetworkId();
   const getLineDisruptions = useLineDisruptions();
   const { rows, holdOrder, releaseOrder } = useHeldOrder(departures);
   const [isPulled, setIsPulled] = useState(false);
@@ -70,7 +74,7 @@ export function DepartureList({
         <DepartureRow
           departure={item}
           now={now}
-          hasStopName={hasStopNames}
+          hasStopName={stopId === undefined}
           disruptions={getLineDisruptions(item.lineId)}
         />
       )}
@@ -79,6 +83,7 @@ export function DepartureList({
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       refreshing={isPulled}
       onRefresh={query.isEnabled ? refreshOnPull : undefined}
+      onStartReached={() => dropLaterDeparturePages(networkId, stopId)}
       onEndReached={fetchNextPage}
       onTouchStart={holdOrder}
       onTouchEnd={releaseOrder}

@@ -41,7 +41,7 @@ function RowDetails({ departure, timing, hasStopName }: RowPartProps): ReactElem
   return (
     <View style={styles.details}>
       {walkMin !== null && !cancelled && (
-        <View style={styles.walk}>
+        <View style={styles.detail}>
           <Icon name="walk" size={DETAIL_ICON_SIZE} color={colors[walkColor]} />
           <Text variant="captionStrong" color={walkColor} style={styles.shrinking} isTabular>
             {walkMin} {t('minuteUnit')} · {t(timing.isCatchable ? 'catchable' : 'notCatchable')}
@@ -54,11 +54,18 @@ function RowDetails({ departure, timing, hasStopName }: RowPartProps): ReactElem
         </Text>
       )}
       {airConditioned !== null && !cancelled && (
-        <Icon
-          name={airConditioned ? 'snowflake' : 'snowflake-off'}
-          size={DETAIL_ICON_SIZE}
-          color={airConditioned ? colors.info : colors.textMuted}
-        />
+        <View style={styles.detail}>
+          <Icon
+            name={airConditioned ? 'snowflake' : 'snowflake-off'}
+            size={DETAIL_ICON_SIZE}
+            color={airConditioned ? colors.info : colors.textMuted}
+          />
+          {!hasStopName && walkMin === null && (
+            <Text variant="caption" color="textMuted" style={styles.shrinking}>
+              {t(airConditioned ? 'airConditioned' : 'notAirConditioned')}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -138,7 +145,7 @@ const styles = StyleSheet.create({
   badge: { minWidth: 40, alignItems: 'center', marginRight: spacing.xs },
   body: { flex: 1, gap: spacing.xxs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  walk: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginLeft: -2 },
+  detail: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xxs },
   shrinking: { flexShrink: 1 },
   time: { alignItems: 'flex-end' },
   bell: { minWidth: MIN_TARGET_SIZE, marginHorizontal: spacing.xxs },

@@ -91,5 +91,5 @@ export function NearbyScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingHorizontal: spacing.lg },
+  prompt: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

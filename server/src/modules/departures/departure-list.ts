@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { ApiError } from '../../common/api-error.js';
 import type { Point } from '../../common/geo.js';
@@ -20,6 +20,8 @@ import { type DepartureList, type DepartureQuery, readOrigin } from './departure
 import { isCatchable, toDeparture, toDepartureStatus } from './to-departure.js';
 
 const LIST_SPAN_MS = millisecondsInHour;
+const INITIAL_SPAN_MS = 4 * millisecondsInMinute;
+const SPAN_GROWTH_FACTOR = 4;
 /** Timetables are rounded to the minute, so a vehicle that is just due may still be at the platform. */
 const DUE_GRACE_MS = 30_000;
 
@@ -59,6 +61,26 @@ function findCursorIndex(calls: Call[], cursor: string): number {
   return earlierCount + Math.min(sentCount, tiedCount);
 }
 
+/** Searches a short span first and widens it until the page is full, so cost follows the page size. */
+function findPage(
+  snapshot: DepartureSnapshot,
+  area: DepartureArea,
+  isListed: (call: Call) => boolean,
+  { cursor, limit }: DepartureQuery,
+): { calls: Call[]; nextCursor?: string } {
+  const nowMs = snapshot.now.getTime();
+  for (let spanMs = INITIAL_SPAN_MS; ; spanMs *= SPAN_GROWTH_FACTOR) {
+    const range = { fromMs: nowMs - DUE_GRACE_MS, toMs: nowMs + Math.min(spanMs, LIST_SPAN_MS) };
+    const calls = listAreaCalls(snapshot, area, range).filter(isListed);
+    const startIndex = cursor === undefined ? 0 : findCursorIndex(calls, cursor);
+    const endIndex = startIndex + limit;
+    if (endIndex < calls.length) {
+      return { calls: calls.slice(startIndex, endIndex), nextCursor: createCursor(calls, endIndex) };
+    }
+    if (spanMs >= LIST_SPAN_MS) return { calls: calls.slice(startIndex) };
+  }
+}
+
 export function listDepartures(context: CoreContext, query: DepartureQuery): DepartureList {
   const snapshot = getDepartureSnapshot(context, query.network);
   const { timetable } = snapshot;
@@ -71,22 +93,20 @@ export function listDepartures(context: CoreContext, query: DepartureQuery): Dep
     (lineIndex) => query.modes?.includes(timetable.lines[lineIndex].mode) ?? true,
   );
 
-  const range = { fromMs: nowMs - DUE_GRACE_MS, toMs: nowMs + LIST_SPAN_MS };
   const isListed = (call: Call): boolean =>
     !query.catchableOnly || !origin || isCatchable(snapshot, call, origin);
-  const calls = listAreaCalls(snapshot, area, range).filter(isListed);
-  const startIndex = query.cursor === undefined ? 0 : findCursorIndex(calls, query.cursor);
-  const endIndex = startIndex + query.limit;
-  const firstCall = calls.every(isCallSkipped)
-    ? findFirstAreaCall(snapshot, area, range.toMs, (call) => !isCallSkipped(call))
+  const { calls, nextCursor } = findPage(snapshot, area, isListed, query);
+  const isServiceEnded = calls.length === 0 && query.cursor === undefined;
+  const firstCall = isServiceEnded
+    ? findFirstAreaCall(snapshot, area, nowMs + LIST_SPAN_MS, (call) => !isCallSkipped(call))
     : undefined;
 
   const stationIndexes = area.platformIndexes.map(
     (index) => timetable.platforms[index].stationIndex,
   );
   return {
-    items: calls.slice(startIndex, endIndex).map((call) => toDeparture(snapshot, call, origin)),
-    nextCursor: endIndex < calls.length ? createCursor(calls, endIndex) : undefined,
+    items: calls.map((call) => toDeparture(snapshot, call, origin)),
+    nextCursor,
     firstDeparture: firstCall ? toDeparture(snapshot, firstCall, origin) : null,
     stopCount: new Set(stationIndexes).size,
     modes: listAreaModes(timetable, wholeArea),

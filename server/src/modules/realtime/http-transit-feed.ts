@@ -6,7 +6,12 @@ import { FEED_KINDS, MAX_DOCUMENT_BYTES, type TransitFeed } from './transit-feed
 const FeedSettingSchema = z.strictObject({
   network: NetworkIdSchema,
   kind: z.enum(FEED_KINDS),
-  url: z.url({ protocol: /^https?$/ }).refine((url) => !/^[^/]*\/\/[^/?#]*@/.test(url), 'expected credentials in headers, not in the url'),
+  url: z
+    .url({ protocol: /^https?$/ })
+    .refine(
+      (url) => !/^[^/]*\/\/[^/?#]*@/.test(url),
+      'expected credentials in headers, not in the url',
+    ),
   headers: z.record(z.string(), z.string()).optional(),
 });
 type FeedSetting = z.infer<typeof FeedSettingSchema>;

@@ -22,10 +22,15 @@ function listTimedCalls(
     if (predictedMs === undefined) continue;
     const { stopId, departure, arrival } = stopTimeUpdate;
     const platformIndex = timetable.platformIndexesByGtfsId.get(stopId ?? '')?.[0];
-    const delaySec = readOptionalNumber(departure ?? arrival, 'delay') ?? 0;
-    if (platformIndex === undefined) counts.unmatchedStops++;
-    else if (!isPlausibleDelay(delaySec)) counts.implausibleDelays++;
-    else calls.push({ platformIndex, delaySec, scheduledMs: predictedMs - delaySec * 1000 });
+    if (platformIndex === undefined) {
+      counts.unmatchedStops++;
+      continue;
+    }
+    // The absolute time holds even when the delay that comes with it does not.
+    const givenDelaySec = readOptionalNumber(departure ?? arrival, 'delay') ?? 0;
+    const delaySec = isPlausibleDelay(givenDelaySec) ? givenDelaySec : 0;
+    if (delaySec !== givenDelaySec) counts.implausibleDelays++;
+    calls.push({ platformIndex, delaySec, scheduledMs: predictedMs - delaySec * 1000 });
   }
   return calls;
 }

@@ -38,23 +38,13 @@ function listPositions(trip: ScheduledTrip, isMatch: (position: number) => boole
   return [...trip.pattern.platformIndexes.keys()].filter(isMatch);
 }
 
-/** Returns the trip's calls at a GTFS stop, or else at another platform of the same station. */
-function listStopPositions(
-  timetable: Timetable,
-  trip: ScheduledTrip,
-  gtfsStopId: string,
-): number[] {
-  const listPositionsAt = (platformIndexes: number[]): number[] =>
-    listPositions(trip, (index) => platformIndexes.includes(trip.pattern.platformIndexes[index]));
-  const platformIndexes = timetable.platformIndexesByGtfsId.get(gtfsStopId) ?? [];
-  const positions = listPositionsAt(platformIndexes);
-  if (positions.length > 0) return positions;
-  return listPositionsAt(
-    platformIndexes.flatMap((index) => getPlatformStation(timetable, index).platformIndexes),
+function listPositionsAt(trip: ScheduledTrip, platformIndexes: number[]): number[] {
+  return listPositions(trip, (position) =>
+    platformIndexes.includes(trip.pattern.platformIndexes[position]),
   );
 }
 
-/** `stop_id` decides. Among several visits: the sequence, then the time, then the update order. */
+/** `stop_id` decides. Among several visits: the sequence, then the update order, then the time. */
 export function findCallPosition(
   timetable: Timetable,
   trip: ScheduledTrip,
@@ -66,8 +56,16 @@ export function findCallPosition(
     getStopSequence(timetable, trip.tripIndex, position) === stopSequence;
   if (!update.stopId) return listPositions(trip, hasStopSequence).at(0);
 
-  const positions = listStopPositions(timetable, trip, update.stopId);
-  if (positions.length <= 1) return positions.at(0);
+  const platformIndexes = timetable.platformIndexesByGtfsId.get(update.stopId) ?? [];
+  const positions = listPositionsAt(trip, platformIndexes);
+  if (positions.length === 0) {
+    // The same call at another platform of its station.
+    const siblingIndexes = platformIndexes.flatMap(
+      (index) => getPlatformStation(timetable, index).platformIndexes,
+    );
+    return listPositionsAt(trip, siblingIndexes).find(hasStopSequence);
+  }
+  if (positions.length === 1) return positions[0];
   if (positions.some(hasStopSequence)) return positions.find(hasStopSequence);
 
   const laterPositions = positions.filter((position) => position > previousPosition);

@@ -1,0 +1,21 @@
+import { buildDeparture } from '@jest-support/departure-builders';
+
+import { getDepartureTiming } from './departure-timing';
+
+const DEPARTURE = buildDeparture({
+  expectedAt: '2027-01-12T07:10:00Z',
+  catchableUntil: '2027-01-12T07:07:00Z',
+  liveUntil: '2027-01-12T07:02:00Z',
+});
+
+it.each([
+  ['06:00:00', { minutesLeft: null }],
+  ['07:00:01', { minutesLeft: 9, isLive: true, isCatchable: true }],
+  ['07:02:01', { isLive: false }],
+  ['07:07:00', { isCatchable: true }],
+  ['07:07:01', { isCatchable: false }],
+  ['07:10:30', { minutesLeft: 0, hasDeparted: false }],
+  ['07:10:31', { hasDeparted: true }],
+])('counts down to %s without a refresh', (time, expected) => {
+  expect(getDepartureTiming(DEPARTURE, new Date(`2027-01-12T${time}Z`))).toMatchObject(expected);
+});
