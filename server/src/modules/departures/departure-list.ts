@@ -75,7 +75,10 @@ function findPage(
     const startIndex = cursor === undefined ? 0 : findCursorIndex(calls, cursor);
     const endIndex = startIndex + limit;
     if (endIndex < calls.length) {
-      return { calls: calls.slice(startIndex, endIndex), nextCursor: createCursor(calls, endIndex) };
+      return {
+        calls: calls.slice(startIndex, endIndex),
+        nextCursor: createCursor(calls, endIndex),
+      };
     }
     if (spanMs >= LIST_SPAN_MS) return { calls: calls.slice(startIndex) };
   }
