@@ -43,21 +43,22 @@ export async function buildSchedule(
   period: SchedulePeriod,
 ): Promise<DatedSchedule> {
   const profiles = new TripProfiles(timetable, realtime);
-  const toSec = (instantMs: number): number => Math.round((instantMs - period.originMs) / 1000);
+  const convertToSec = (instantMs: number): number =>
+    Math.round((instantMs - period.originMs) / 1000);
   const fromMs = period.fromMs - PLAUSIBLE_DELAY_RANGE.maxSec * 1000;
   const days = listServiceDays(timetable, { fromMs, toMs: period.toMs }).map((serviceDay) => ({
     serviceDay,
-    startSec: toSec(getServiceDayStartMs(serviceDay)),
+    startSec: convertToSec(getServiceDayStartMs(serviceDay)),
     serviceFlags: getActiveServiceFlags(timetable, serviceDay),
     tripStates: realtime.tripStatesByDay.get(serviceDay),
   }));
 
+  const [fromSec, toSec] = [fromMs, period.toMs].map(convertToSec);
   const table = new RouteTable();
   await forEachInSlices(timetable.patterns.length, (patternIndex) => {
     const pattern = timetable.patterns[patternIndex];
     const runs = listTripRuns(timetable, pattern, days, profiles).filter(
-      ({ startSec }) =>
-        startSec + pattern.maxDurationSec >= toSec(fromMs) && startSec <= toSec(period.toMs),
+      ({ startSec }) => startSec + pattern.maxDurationSec >= fromSec && startSec <= toSec,
     );
     for (const routeRuns of splitIntoRoutes(pattern, runs, profiles)) table.add(pattern, routeRuns);
   });

@@ -15,23 +15,23 @@ export interface Detour {
  * Returns the best journey without the disrupted lines of `bestJourney`, if it has any. When that
  * one meets another disruption, its line is avoided too, as long as some journey remains.
  */
-export function findDetour(
+export async function findDetour(
   { network, routerQuery }: JourneySearch,
   bestJourney: Journey,
   reports: Report[],
-): Detour | undefined {
+): Promise<Detour | undefined> {
   let detour: Detour | undefined;
   for (let searchIndex = 0; searchIndex < MAX_SEARCH_COUNT; searchIndex++) {
     const lineIndexes = listDisruptedLineIndexes(network, detour?.journey ?? bestJourney, reports);
     if (lineIndexes.length === 0) break;
     const avoidedLineIndexes = new Set([...(detour?.avoidedLineIndexes ?? []), ...lineIndexes]);
-    const journey = findJourneys(network, {
+    const journeys = await findJourneys(network, {
       ...routerQuery,
       excludedLineIndexes: new Set([...routerQuery.excludedLineIndexes, ...avoidedLineIndexes]),
       optionCount: 1,
-    }).at(0);
-    if (!journey) break;
-    detour = { journey, avoidedLineIndexes };
+    });
+    if (journeys.length === 0) break;
+    detour = { journey: journeys[0], avoidedLineIndexes };
   }
   return detour;
 }

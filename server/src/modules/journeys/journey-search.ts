@@ -7,6 +7,7 @@ import { computeDirectWalkSec, listStopWalks, resolveEndpoint } from './endpoint
 import type { Endpoint } from './endpoints.js';
 import type { JourneyQuery } from './journey-schemas.js';
 import type { RouterQuery } from './raptor/router.js';
+import { waitForSlice } from './time-slices.js';
 
 const OPTION_COUNT = 4;
 
@@ -40,6 +41,7 @@ export async function prepareSearch(
     isArriveBy,
     excludedLineIndexes,
     optionCount: OPTION_COUNT,
+    pause: waitForSlice,
   };
   return { snapshot, network, origin, destination, routerQuery };
 }

@@ -17,22 +17,25 @@ export async function searchJourneys(
   const search = await prepareSearch(snapshot, query);
   const activeReports = await context.liveReports.listActive(query.network);
   const reports = activeReports.map(({ report }) => report);
-  return { items: listOptions(search, reports), ...toDepartureStatus(snapshot) };
+  return { items: await listOptions(search, reports), ...toDepartureStatus(snapshot) };
 }
 
 /** Returns the best option, then the way round its disruptions if there is one, then the others. */
-export function listOptions(search: JourneySearch, reports: Report[]): JourneyResponse[] {
+export async function listOptions(
+  search: JourneySearch,
+  reports: Report[],
+): Promise<JourneyResponse[]> {
   const { network, routerQuery } = search;
-  const journeys = findJourneys(network, routerQuery);
+  const journeys = await findJourneys(network, routerQuery);
   if (journeys.length === 0) return [];
 
   const hasExclusions = routerQuery.excludedLineIndexes.size > 0;
-  const baseline = hasExclusions ? findBestOnAllLines(search) : journeys[0];
+  const baseline = hasExclusions ? await findBestOnAllLines(search) : journeys[0];
   const options = journeys.map((journey) => ({
     ...serializeJourney(search, journey),
     extraMin: hasExclusions ? countExtraMinutes(search, journey, baseline) : null,
   }));
-  const detour = findDetour(search, journeys[0], reports);
+  const detour = await findDetour(search, journeys[0], reports);
   if (!detour) return options;
 
   const detourOption = {
@@ -47,9 +50,10 @@ export function listOptions(search: JourneySearch, reports: Report[]): JourneyRe
 }
 
 /** Call only after a search with exclusions found a journey: this one then finds one too. */
-function findBestOnAllLines({ network, routerQuery }: JourneySearch): Journey {
+async function findBestOnAllLines({ network, routerQuery }: JourneySearch): Promise<Journey> {
   const query = { ...routerQuery, excludedLineIndexes: new Set<number>(), optionCount: 1 };
-  return findJourneys(network, query)[0];
+  const [best] = await findJourneys(network, query);
+  return best;
 }
 
 function countExtraMinutes(search: JourneySearch, journey: Journey, baseline: Journey): number {

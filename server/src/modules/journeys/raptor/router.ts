@@ -25,13 +25,18 @@ export interface RouterQuery {
   excludedLineIndexes: ReadonlySet<number>;
   /** Later departures are added until there are this many options. With 1, only the best is sought. */
   optionCount: number;
+  /** Awaited before each search, so that the caller can run other work in between. */
+  pause: () => Promise<void>;
 }
 
 /**
  * The router's entry point. Returns journeys of the forward network, best first: by earliest
  * arrival, or by latest departure if `query.isArriveBy`.
  */
-export function findJourneys(network: BidirectionalNetwork, query: RouterQuery): Journey[] {
+export async function findJourneys(
+  network: BidirectionalNetwork,
+  query: RouterQuery,
+): Promise<Journey[]> {
   const { accessWalks, egressWalks, excludedLineIndexes, timeSec } = query;
   const forward = { network: network.forward, accessWalks, egressWalks, excludedLineIndexes };
   const backward = {
@@ -42,7 +47,11 @@ export function findJourneys(network: BidirectionalNetwork, query: RouterQuery):
   };
   if (!query.isArriveBy) return findOptions(createSearchSpaces(forward, backward), timeSec, query);
 
-  const options = findOptions(createSearchSpaces(backward, forward), mirrorTime(timeSec), query);
+  const options = await findOptions(
+    createSearchSpaces(backward, forward),
+    mirrorTime(timeSec),
+    query,
+  );
   return options.map((journey) => mirrorJourney(network.backward, journey));
 }
 
@@ -56,17 +65,18 @@ function createSearchSpaces(main: UnboundedSpace, opposite: UnboundedSpace): Sea
 }
 
 /** Finds the fastest journey and those with fewer rides, then the fastest of each next departure. */
-function findOptions(
+async function findOptions(
   spaces: SearchSpaces,
   startSec: number,
-  { directWalkSec, optionCount }: RouterQuery,
-): Journey[] {
+  { directWalkSec, optionCount, pause }: RouterQuery,
+): Promise<Journey[]> {
   const walk = directWalkSec === undefined ? undefined : createWalk(startSec, directWalkSec);
   const latestArrivalSec = startSec + SEARCH_HORIZON_SEC;
   const candidates: Journey[] = [];
   let departureSec = startSec;
 
   for (let searchIndex = 0; searchIndex < optionCount; searchIndex++) {
+    await pause();
     const slackSec = searchIndex === 0 && optionCount > 1 ? FEWER_RIDES_SLACK_SEC : 0;
     const journeys = findParetoJourneys(spaces, { departureSec, latestArrivalSec, slackSec });
     candidates.push(...journeys);
