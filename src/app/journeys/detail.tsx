@@ -1,0 +1,1 @@
+export { JourneyDetailScreen as default } from '@/components/journeys/journey-detail-screen';

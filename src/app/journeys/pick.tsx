@@ -1,0 +1,1 @@
+export { PickEndpointScreen as default } from '@/components/journeys/pick-endpoint-screen';
