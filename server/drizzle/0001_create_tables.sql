@@ -153,6 +153,38 @@ CREATE TABLE `streaks` (
 	CONSTRAINT `streaks_user_id` PRIMARY KEY(`user_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `blocks` (
+	`id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`blocked_user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`is_named` boolean NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `blocks_id` PRIMARY KEY(`id`),
+	CONSTRAINT `blocks_unique` UNIQUE(`user_id`,`blocked_user_id`,`is_named`)
+);
+--> statement-breakpoint
+CREATE TABLE `flags` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`comment_id` varchar(64) COLLATE utf8mb4_bin,
+	`user_id` varchar(64) COLLATE utf8mb4_bin,
+	`reason` enum('spam','abuse','false_information','personal_data','other') NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	`reviewed_at` datetime(3),
+	CONSTRAINT `flags_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `moderation_actions` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`action` enum('hide','restore','suspend','reinstate','auto_hide') NOT NULL,
+	`moderator_id` varchar(64) COLLATE utf8mb4_bin,
+	`author_id` varchar(64) COLLATE utf8mb4_bin,
+	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`comment_id` varchar(64) COLLATE utf8mb4_bin,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `moderation_actions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` bigint AUTO_INCREMENT NOT NULL,
 	`user_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
@@ -303,6 +335,13 @@ ALTER TABLE `stakes` ADD CONSTRAINT `stakes_prediction_id_predictions_id_fk` FOR
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `stakes` ADD CONSTRAINT `stakes_pack_id_packs_id_fk` FOREIGN KEY (`pack_id`) REFERENCES `packs`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `streaks` ADD CONSTRAINT `streaks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `blocks` ADD CONSTRAINT `blocks_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `blocks` ADD CONSTRAINT `blocks_blocked_user_id_users_id_fk` FOREIGN KEY (`blocked_user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `flags` ADD CONSTRAINT `flags_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `flags` ADD CONSTRAINT `flags_comment_id_comments_id_fk` FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `flags` ADD CONSTRAINT `flags_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moderation_actions` ADD CONSTRAINT `moderation_actions_moderator_id_users_id_fk` FOREIGN KEY (`moderator_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moderation_actions` ADD CONSTRAINT `moderation_actions_author_id_users_id_fk` FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `notifications` ADD CONSTRAINT `notifications_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `notifications` ADD CONSTRAINT `notifications_comment_id_comments_id_fk` FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `report_lines` ADD CONSTRAINT `report_lines_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +356,7 @@ CREATE INDEX `sessions_last_used` ON `sessions` (`last_used_at`);--> statement-b
 CREATE INDEX `monthly_winners_month` ON `monthly_winners` (`month`);--> statement-breakpoint
 CREATE INDEX `predictions_settled_at` ON `predictions` (`settled_at`);--> statement-breakpoint
 CREATE INDEX `stakes_user` ON `stakes` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `flags_reviewed_at` ON `flags` (`reviewed_at`);--> statement-breakpoint
 CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `packs_crowns_month` ON `packs` (`crowns_month`);--> statement-breakpoint
 CREATE INDEX `reports_user_received` ON `reports` (`user_id`,`received_at`);--> statement-breakpoint

@@ -8,6 +8,7 @@ import { refreshAirConditioningTask } from './modules/departures/air-conditionin
 import { openPredictionsJob, settleGamesJob } from './modules/game/game-jobs.js';
 import { runJobIfDue } from './modules/jobs/job-runner.js';
 import { refreshLocationIndexesTask } from './modules/locations/location-service.js';
+import { deleteOldNotificationsJob } from './modules/notifications/inbox-retention.js';
 import { pollTransitFeedJob } from './modules/realtime/poll-transit-feed.js';
 import { refreshRealtimeTask } from './modules/realtime/realtime-store.js';
 import { applyReportRetentionJob } from './modules/reports/report-retention.js';
@@ -29,6 +30,7 @@ export const JOBS: RecurringTask[] = [
   deleteExpiredCredentialsJob,
   applyReportRetentionJob,
   deletePastAlertsJob,
+  deleteOldNotificationsJob,
   settleGamesJob,
   openPredictionsJob,
 ];

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
 import { setAirConditioningCommand } from './modules/departures/set-air-conditioning-command.js';
+import { setRoleCommand } from './modules/moderation/set-role-command.js';
 import { setPremiumCommand } from './modules/premium/set-premium-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
@@ -14,6 +15,7 @@ process.chdir(process.env.INIT_CWD ?? '.');
 const program = new Command('pepin').description('Operator commands. Each reads DATABASE_URL.');
 
 program.addCommand(migrateDatabaseCommand);
+program.addCommand(setRoleCommand);
 program.addCommand(setPremiumCommand);
 program.addCommand(importGtfsCommand);
 program.addCommand(importAddressesCommand);

@@ -4,6 +4,7 @@ import type { CoreContext } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import { type CommentRow, comments } from '../../db/schema/comments.js';
 import { type UserRow, users } from '../../db/schema/users.js';
+import { listBlockedCommenterIds } from '../blocks/block-queries.js';
 import { getVisibleReport } from '../reports/report-queries.js';
 import type { Author } from '../reports/report-schemas.js';
 import type { Comment } from './comment-schemas.js';
@@ -44,8 +45,12 @@ function getAuthor(profile: Profile | null, isReadable: boolean): Author {
   return isReadable ? { kind: 'named', ...profile } : { kind: 'anonymous' };
 }
 
-function serializeComment(comment: CommentWithProfile, viewerId: string | undefined): Comment {
-  const status = getCommentStatus(comment);
+function serializeComment(
+  comment: CommentWithProfile,
+  viewerId: string | undefined,
+  isBlocked: boolean,
+): Comment {
+  const status = isBlocked ? 'hidden' : getCommentStatus(comment);
   const isOwn = comment.userId === viewerId;
   const isReadable = status === 'visible' || (status === 'hidden' && isOwn);
   return {
@@ -76,7 +81,8 @@ export async function readComments(
     .leftJoin(users, eq(users.id, comments.userId))
     .where(condition)
     .orderBy(comments.sequenceNumber);
-  return rows.map((row) => serializeComment(row, viewerId));
+  const blockedIds = await listBlockedCommenterIds(db, viewerId);
+  return rows.map((row) => serializeComment(row, viewerId, blockedIds.has(row.userId)));
 }
 
 /** A comment with no text stays only as the ancestor of one that has text. */

@@ -9,6 +9,7 @@ import { isDuplicateKeyError } from '../../db/database-errors.js';
 import type { Executor, Transaction } from '../../db/database.js';
 import { type CommentRow, comments } from '../../db/schema/comments.js';
 import type { ReportRow } from '../../db/schema/reports.js';
+import { listBlockedCommenterIds } from '../blocks/block-queries.js';
 import { assertReportNotHidden, getVisibleReport } from '../reports/report-queries.js';
 import { changeReport } from '../reports/report-writes.js';
 import {
@@ -61,7 +62,10 @@ async function insertComment(
       ? new ApiError('INVALID_REQUEST', `id ${values.id} belongs to another comment`)
       : error;
   }
-  if (addresseeId !== null && addresseeId !== values.userId) {
+  if (addresseeId === null || addresseeId === values.userId) {
+    return;
+  }
+  if (!(await listBlockedCommenterIds(tx, addresseeId)).has(values.userId)) {
     const payload = { kind: getCommentKind(values), reportId: report.id, commentId: values.id };
     await push.send(addresseeId, payload, tx);
   }

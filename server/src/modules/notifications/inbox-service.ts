@@ -1,20 +1,36 @@
-import { and, count, desc, eq, gt, inArray, isNull, lt, lte, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  notInArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { CoreContext } from '../../context.js';
+import type { Db } from '../../db/database.js';
 import { comments } from '../../db/schema/comments.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { reports } from '../../db/schema/reports.js';
 import { users } from '../../db/schema/users.js';
+import { selectBlockedCommenters } from '../blocks/block-queries.js';
 import { getCommentKind, IS_VISIBLE_COMMENT } from '../comments/comment-queries.js';
 import type { Inbox, InboxQuery, ReadMark } from './notification-schemas.js';
 
 const PAGE_SIZE = 50;
 
 /** Every read of an inbox uses this condition, on `notifications`, `comments` and `reports`. */
-function buildInboxCondition(userId: string): SQL | undefined {
+function buildInboxCondition(db: Db, userId: string): SQL | undefined {
   return and(
     eq(notifications.userId, userId),
     IS_VISIBLE_COMMENT,
+    notInArray(comments.userId, selectBlockedCommenters(db, userId)),
     isNull(reports.hiddenAt),
     isNull(reports.deletedAt),
   );
@@ -26,7 +42,7 @@ async function countUnread({ db }: CoreContext, userId: string): Promise<number>
     .from(notifications)
     .innerJoin(comments, eq(comments.id, notifications.commentId))
     .innerJoin(reports, eq(reports.id, comments.reportId))
-    .where(and(buildInboxCondition(userId), isNull(notifications.readAt)));
+    .where(and(buildInboxCondition(db, userId), isNull(notifications.readAt)));
   return unreadCount;
 }
 
@@ -53,7 +69,7 @@ export async function getInbox(
     .innerJoin(comments, eq(comments.id, notifications.commentId))
     .innerJoin(reports, eq(reports.id, comments.reportId))
     .innerJoin(users, eq(users.id, comments.userId))
-    .where(and(buildInboxCondition(userId), isInRange))
+    .where(and(buildInboxCondition(context.db, userId), isInRange))
     .orderBy(desc(notifications.id))
     .limit(PAGE_SIZE + 1);
   const items = rows.slice(0, PAGE_SIZE).map(({ readAt, parentId, createdAt, ...row }) => ({
