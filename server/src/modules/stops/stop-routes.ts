@@ -1,13 +1,43 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import { ApiError } from '../../common/api-error.js';
+import { CachedBody, NOT_MODIFIED_RESPONSE } from '../../common/cached-body.js';
 import { createRouter, describeJson, ERROR_RESPONSES } from '../../common/router.js';
 import { createListSchema, IdParamsSchema } from '../../common/schemas.js';
+import { NetworkQuerySchema } from '../networks/network-schemas.js';
+import { cacheByTimetable } from '../timetables/cache-by-timetable.js';
 import { findStation } from '../timetables/timetable-queries.js';
 import { StopSchema, StopsQuerySchema } from './stop-schemas.js';
-import { listStops, MAX_STOP_COUNT, serializeStop } from './stop-service.js';
+import {
+  listMainStops,
+  listStops,
+  MAX_MAIN_STOP_COUNT,
+  MAX_STOP_COUNT,
+  serializeStop,
+} from './stop-service.js';
+
+const getMainStopsBody = cacheByTimetable(
+  (timetable) => new CachedBody({ items: listMainStops(timetable) }),
+);
 
 export const stopRoutes = createRouter();
+
+stopRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/main-stops',
+    request: { query: NetworkQuerySchema },
+    responses: {
+      200: describeJson(
+        createListSchema(StopSchema),
+        `The network's ${MAX_MAIN_STOP_COUNT} largest stops, rail first, for use without network`,
+      ),
+      ...NOT_MODIFIED_RESPONSE,
+      ...ERROR_RESPONSES,
+    },
+  }),
+  (c) => getMainStopsBody(c.var.context.timetables.get(c.req.valid('query').network)).send(c),
+);
 
 stopRoutes.openapi(
   createRoute({

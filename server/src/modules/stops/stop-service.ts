@@ -6,6 +6,8 @@ import type { Station, Timetable } from '../timetables/timetable.js';
 import type { Stop, StopsQuery } from './stop-schemas.js';
 
 export const MAX_STOP_COUNT = 150;
+/** Covers every rail and tram station of Île-de-France, and fits in a phone's offline cache. */
+export const MAX_MAIN_STOP_COUNT = 1200;
 
 export function serializeStop(timetable: Timetable, station: Station): Stop {
   const { id, name, lat, lng } = station;
@@ -38,18 +40,27 @@ function listNearbyStops(timetable: Timetable, center: Point, radiusM: number): 
     }));
 }
 
-/** Under the cap, rail stations come before bus stops, then interchanges before simple stops. */
 function listStopsInBox(timetable: Timetable, { west, south, east, north }: Bounds): Stop[] {
+  const stations = timetable.stationSpatialIndex
+    .range(west, south, east, north)
+    .map((index) => timetable.stations[index]);
+  return listLargestStops(timetable, stations, MAX_STOP_COUNT);
+}
+
+export function listMainStops(timetable: Timetable): Stop[] {
+  return listLargestStops(timetable, timetable.stations, MAX_MAIN_STOP_COUNT);
+}
+
+/** Rail stations come before bus stops, then interchanges before simple stops. */
+function listLargestStops(timetable: Timetable, stations: Station[], maxCount: number): Stop[] {
   const isBusOnly = (station: Station): boolean =>
     timetable.lines[station.lineIndexes[0]].mode === 'bus';
-  return timetable.stationSpatialIndex
-    .range(west, south, east, north)
-    .map((index) => timetable.stations[index])
-    .sort(
+  return stations
+    .toSorted(
       (first, second) =>
         Number(isBusOnly(first)) - Number(isBusOnly(second)) ||
         second.lineIndexes.length - first.lineIndexes.length,
     )
-    .slice(0, MAX_STOP_COUNT)
+    .slice(0, maxCount)
     .map((station) => serializeStop(timetable, station));
 }
