@@ -9,7 +9,6 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    '^@assets/(.*)$': '<rootDir>/assets/$1',
     '^@jest-support/(.*)$': '<rootDir>/jest/$1',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
