@@ -8,6 +8,7 @@ import { setPremiumCommand } from './modules/premium/set-premium-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
 import { importRealtimeCommand } from './modules/realtime/import-realtime-command.js';
+import { getStatusCommand } from './modules/status/get-status-command.js';
 
 // `npm --prefix server` changes the working directory; file arguments are relative to the caller's.
 process.chdir(process.env.INIT_CWD ?? '.');
@@ -21,5 +22,6 @@ program.addCommand(importGtfsCommand);
 program.addCommand(importAddressesCommand);
 program.addCommand(importRealtimeCommand);
 program.addCommand(setAirConditioningCommand);
+program.addCommand(getStatusCommand);
 
 await program.parseAsync().catch(exitWithError);

@@ -12,6 +12,11 @@ import { type FlaggedItem, type QueueStatus, ReportContextSchema } from './moder
 
 const MAX_ITEM_COUNT = 100;
 
+const IS_ITEM_NOT_DELETED = and(
+  isNull(reports.deletedAt),
+  or(isNull(flags.commentId), isNotNull(comments.text)),
+);
+
 type ItemKey = Pick<FlagRow, 'reportId' | 'commentId'>;
 
 interface ItemRows {
@@ -29,17 +34,21 @@ function listItemKeys(db: Db, status: QueueStatus): Promise<ItemKey[]> {
     .from(flags)
     .innerJoin(reports, eq(reports.id, flags.reportId))
     .leftJoin(comments, eq(comments.id, flags.commentId))
-    .where(
-      and(
-        isPending ? isNull(flags.reviewedAt) : undefined,
-        isNull(reports.deletedAt),
-        or(isNull(flags.commentId), isNotNull(comments.text)),
-      ),
-    )
+    .where(and(isPending ? isNull(flags.reviewedAt) : undefined, IS_ITEM_NOT_DELETED))
     .groupBy(flags.reportId, flags.commentId)
     .having(isPending ? undefined : sql`${count(flags.reviewedAt)} = ${count()}`)
     .orderBy(isPending ? desc(count()) : desc(max(flags.reviewedAt)), min(flags.id))
     .limit(MAX_ITEM_COUNT);
+}
+
+export async function findOldestPendingFlagAt(db: Db): Promise<Date | null> {
+  const [{ flaggedAt }] = await db
+    .select({ flaggedAt: min(flags.createdAt) })
+    .from(flags)
+    .innerJoin(reports, eq(reports.id, flags.reportId))
+    .leftJoin(comments, eq(comments.id, flags.commentId))
+    .where(and(isNull(flags.reviewedAt), IS_ITEM_NOT_DELETED));
+  return flaggedAt;
 }
 
 function indexById<Row extends { id: string }>(rows: Row[]): Map<string | null, Row> {
