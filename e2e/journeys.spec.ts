@@ -31,7 +31,7 @@ test('a rider plans a route, avoids a line with an incident and reads it offline
 
   await page.route(`${api.url}/**`, (route) => route.abort());
   await rider.goto('/journeys');
-  await expect(page.getByText(/Charpennes.* · Mis à jour/)).toBeVisible();
+  await expect(page.getByText(/^Mis à jour /)).toBeVisible();
   await options.first().click();
   await expect(page.getByText(/^Hors ligne · mis à jour/).last()).toBeVisible();
   await expect(page.getByRole('group', { name: /^\d\d:\d\d, Charpennes/ })).toBeVisible();

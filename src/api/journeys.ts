@@ -40,8 +40,14 @@ function resolveEndpoint(endpoint: string): string {
   return endpoint === POSITION_ENDPOINT && position ? formatCoordinates(position) : endpoint;
 }
 
-/** The options, best first. Disabled while the request needs a position and there is none. */
-export function useJourneys(request: JourneyRequest): JourneysQuery {
+/**
+ * The options, best first. Disabled while the request needs a position and there is none.
+ * A screen that another one covers passes `isVisible: false`, which stops the refreshes.
+ */
+export function useJourneys(
+  request: JourneyRequest,
+  { isVisible = true }: { isVisible?: boolean } = {},
+): JourneysQuery {
   const network = useNetworkId();
   const hasPosition = usePositionStore((state) => state.position !== null);
   const { from, to, departAt, arriveBy } = request;
@@ -59,6 +65,7 @@ export function useJourneys(request: JourneyRequest): JourneysQuery {
     },
     enabled: hasPosition || ![from, to].includes(POSITION_ENDPOINT),
     refetchInterval: REFRESH_INTERVAL_MS,
+    subscribed: isVisible,
     gcTime: GC_TIME_MS,
     meta: { persist: !departAt && !arriveBy && !excludedLineIds },
   });

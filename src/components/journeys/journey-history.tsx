@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -32,14 +33,14 @@ export function LastJourney(): ReactElement | null {
     return null;
   }
   const { search, journey, fetchedAtMs } = lastJourney;
-  const route = t('fromTo', {
-    origin: formatEndpoint(search.origin),
-    destination: formatEndpoint(search.destination),
-  });
+  const route = [search.origin, search.destination].map(formatEndpoint).join(' → ');
   const age = t('updated', { age: formatAge(toServerTime(fetchedAtMs), now) });
   return (
     <Section title={t('lastJourney')}>
-      <Text color="textMuted">{`${route} · ${age}`}</Text>
+      <View>
+        <Text variant="headline">{route}</Text>
+        <Text color="textMuted">{age}</Text>
+      </View>
       <JourneyOption journey={journey} onPress={() => router.push('/journeys/detail')} />
     </Section>
   );

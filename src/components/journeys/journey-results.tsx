@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -112,7 +112,7 @@ export function JourneyResults({ search, onEditTime }: ResultsProps): ReactEleme
   const now = useNow();
   const networkId = useNetworkId();
   const isLocating = useIsLocating();
-  const query = useJourneys(toJourneyRequest(search));
+  const query = useJourneys(toJourneyRequest(search), { isVisible: useIsFocused() });
   useRecordSearch(search, Boolean(query.data?.items.length));
   useRefetchOnIncident(query);
 

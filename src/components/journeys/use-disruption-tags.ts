@@ -4,6 +4,8 @@ import type { RideLeg } from '@/api/journeys';
 import { useTrafficMessages } from '@/api/traffic-messages';
 import type { TrafficMessage } from '@/api/traffic-messages';
 import { useLineDisruptions } from '@/components/departures/use-line-disruptions';
+import { useLineStrings } from '@/components/line/line.i18n';
+import { SEVERITY_STYLES } from '@/components/line/traffic-message-card';
 import type { Tag } from '@/ui/tag';
 
 import { useJourneyStrings } from './journeys.i18n';
@@ -12,15 +14,12 @@ export type TagContent = ComponentProps<typeof Tag>;
 type Severity = TrafficMessage['severity'];
 
 /** Most severe first. */
-const SEVERITY_TAGS: (Omit<TagContent, 'label'> & { severity: Severity })[] = [
-  { severity: 'blocking', tone: 'danger', icon: 'close-octagon' },
-  { severity: 'warning', tone: 'warning', icon: 'alert' },
-  { severity: 'info', tone: 'info', icon: 'information' },
-];
+const SEVERITIES: Severity[] = ['blocking', 'warning', 'info'];
 
 /** Returns a function that gives the official badge and the live report count of some rides. */
 export function useDisruptionTags(): (legs: RideLeg[]) => TagContent[] {
   const t = useJourneyStrings();
+  const tLine = useLineStrings();
   const getLineDisruptions = useLineDisruptions();
   const messages = useTrafficMessages().data?.items ?? [];
 
@@ -39,9 +38,8 @@ export function useDisruptionTags(): (legs: RideLeg[]) => TagContent[] {
 
   function listOfficialTags(legs: RideLeg[]): TagContent[] {
     const severities = legs.flatMap(listSeverities);
-    return SEVERITY_TAGS.filter(({ severity }) => severities.includes(severity))
-      .slice(0, 1)
-      .map(({ severity, ...style }) => ({ ...style, label: t(`severity.${severity}`) }));
+    const severity = SEVERITIES.find((candidate) => severities.includes(candidate));
+    return severity ? [{ ...SEVERITY_STYLES[severity], label: tLine(`severity.${severity}`) }] : [];
   }
 
   function listReportTags(legs: RideLeg[]): TagContent[] {

@@ -17,7 +17,7 @@ import { useFormatDateTime } from './use-format-date-time';
 const MAX_UNCOLLAPSED_BODY_LENGTH = 220;
 const COLLAPSED_LINE_COUNT = 3;
 
-const SEVERITY_STYLES: Record<TrafficMessage['severity'], { tone: Tone; icon: IconName }> = {
+export const SEVERITY_STYLES: Record<TrafficMessage['severity'], { tone: Tone; icon: IconName }> = {
   info: { tone: 'info', icon: 'information' },
   warning: { tone: 'warning', icon: 'alert' },
   blocking: { tone: 'danger', icon: 'alert-octagon' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AlertWatcher } from '@/components/alerts/alert-watcher';
+import { JourneyHistoryWatcher } from '@/components/journeys/journey-history-watcher';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { DailyBonusWatcher } from '@/components/game/daily-bonus-watcher';
 import { ReportQueueWatcher } from '@/components/report-queue/report-queue-watcher';
@@ -18,6 +19,7 @@ export function BackgroundWatchers(): ReactElement {
       <LiveReportsWatcher />
       <ReportQueueWatcher />
       <AlertWatcher />
+      <JourneyHistoryWatcher />
       <DailyBonusWatcher />
       <BadgeCelebration />
     </>

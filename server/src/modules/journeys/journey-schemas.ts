@@ -94,7 +94,7 @@ const JourneySchema = z
       .int()
       .nullable()
       .describe(
-        'For an option that excludes or avoids lines: how much later it arrives (with ' +
+        'For the best option without some lines: how much later it arrives (with ' +
           '`arriveBy`, how much earlier it leaves) than the best option on all lines',
       ),
   })

@@ -31,10 +31,8 @@ export async function listOptions(
 
   const hasExclusions = routerQuery.excludedLineIndexes.size > 0;
   const baseline = hasExclusions ? await findBestOnAllLines(search) : journeys[0];
-  const options = journeys.map((journey) => ({
-    ...serializeJourney(search, journey),
-    extraMin: hasExclusions ? countExtraMinutes(search, journey, baseline) : null,
-  }));
+  const options = journeys.map((journey) => serializeJourney(search, journey));
+  if (hasExclusions) options[0].extraMin = countExtraMinutes(search, journeys[0], baseline);
   const detour = await findDetour(search, journeys[0], reports);
   if (!detour) return options;
 
