@@ -3,11 +3,14 @@ import { createHash } from 'node:crypto';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Mode } from '../../src/modules/networks/network-registry.js';
+import { listBoardingPoints } from '../../src/modules/realtime/boarding-points.js';
 import {
   type Call,
   getCallPlatformIndex,
   getScheduledDepartureMs,
   listRemainingCalls,
+  type ScheduledTrip,
+  type TimeRange,
 } from '../../src/modules/realtime/dated-trip.js';
 import type { DepartureRecord } from '../../src/modules/realtime/feed-records.js';
 import { findExpectedCalls } from '../../src/modules/realtime/find-calls.js';
@@ -92,11 +95,17 @@ function inventTripRecords(timetable: Timetable, firstCall: Call): DepartureReco
   );
 }
 
+/** Returns the first call of each trip that starts in `range`. */
+export function listTripStarts(timetable: Timetable, range: TimeRange): Call<ScheduledTrip>[] {
+  const points = listBoardingPoints(timetable, [...timetable.platforms.keys()]);
+  const origins = points.filter(({ position }) => position === 0);
+  return findExpectedCalls(timetable, EMPTY_REALTIME_STATE, origins, range);
+}
+
 /** Returns plausible real-time data for a sample network. */
 export function inventDepartures(timetable: Timetable, now: Date): DepartureRecord[] {
-  const origins = timetable.patterns.map((_, patternIndex) => ({ patternIndex, position: 0 }));
   const range = { fromMs: now.getTime() - LOOKBACK_MS, toMs: now.getTime() + LOOKAHEAD_MS };
-  return findExpectedCalls(timetable, EMPTY_REALTIME_STATE, origins, range).flatMap((firstCall) =>
+  return listTripStarts(timetable, range).flatMap((firstCall) =>
     inventTripRecords(timetable, firstCall),
   );
 }

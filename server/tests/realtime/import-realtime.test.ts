@@ -68,6 +68,12 @@ describe('JSON records', () => {
     ]);
   });
 
+  it('are ignored when their direction fits two departures', async () => {
+    const { counts } = await importRecord({ direction: 'e' });
+
+    expect(counts).toMatchObject({ updatedTrips: 0, unmatchedUpdates: 1 });
+  });
+
   it('are counted when the timetable has no such departure', async () => {
     const { counts } = await importRecord({ scheduledAt: toInstant('08:11') });
 

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { Point } from '../../common/geo.js';
+import { type BoardingPoint, listBoardingPoints } from '../realtime/boarding-points.js';
 import {
   type AddedTrip,
   type Call,
@@ -8,14 +9,7 @@ import {
   getExpectedDepartureMs,
   type TimeRange,
 } from '../realtime/dated-trip.js';
-import {
-  type BoardingPoint,
-  findExpectedCalls,
-  isExpectedIn,
-  listAddedCalls,
-  listBoardingPoints,
-} from '../realtime/find-calls.js';
-import { groupBy } from '../timetables/collections.js';
+import { findExpectedCalls, isExpectedIn, listAddedCalls } from '../realtime/find-calls.js';
 import { findNearbyPlatforms } from '../timetables/spatial-search.js';
 import type { Station } from '../timetables/timetable.js';
 import type { DepartureSnapshot } from './departure-snapshot.js';
@@ -46,9 +40,19 @@ export function getStationArea(
   };
 }
 
-/** Keeps the items at the station of the first one. */
-function keepFirstStation<Item>(items: Item[], getStationIndex: (item: Item) => number): Item[] {
-  return items.filter((item) => getStationIndex(item) === getStationIndex(items[0]));
+/** Keeps, of each group's items, those at the same station as its first one. */
+function keepFirstStations<Item>(
+  items: Item[],
+  getGroupKey: (item: Item) => unknown,
+  getStationIndex: (item: Item) => number,
+): Item[] {
+  const stationIndexesByGroup = new Map<unknown, number>();
+  return items.filter((item) => {
+    const groupKey = getGroupKey(item);
+    if (!stationIndexesByGroup.has(groupKey))
+      stationIndexesByGroup.set(groupKey, getStationIndex(item));
+    return stationIndexesByGroup.get(groupKey) === getStationIndex(item);
+  });
 }
 
 /** Each trip is boarded at the closest station that it serves. */
@@ -56,38 +60,31 @@ export function getNearbyArea(
   { timetable, realtime }: DepartureSnapshot,
   origin: Point,
 ): DepartureArea {
-  const { platforms, patterns } = timetable;
   const matches = findNearbyPlatforms(timetable, origin, NEARBY_RADIUS_M);
   const platformIndexes = matches.map(({ index }) => index);
-  const points = groupBy(
-    listBoardingPoints(timetable, platformIndexes),
-    (point) => point.patternIndex,
-  );
-  const addedCalls = groupBy(listAddedCalls(realtime, platformIndexes), (call) => call.trip);
-  const getPointStationIndex = ({ patternIndex, position }: BoardingPoint): number =>
-    platforms[patterns[patternIndex].platformIndexes[position]].stationIndex;
-  const getCallStationIndex = (call: Call): number =>
-    platforms[getCallPlatformIndex(call)].stationIndex;
   return {
     platformIndexes,
-    points: [...points.values()].flatMap((group) => keepFirstStation(group, getPointStationIndex)),
-    addedCalls: [...addedCalls.values()].flatMap((group) =>
-      keepFirstStation(group, getCallStationIndex),
+    points: keepFirstStations(
+      listBoardingPoints(timetable, platformIndexes),
+      (point) => point.patternIndex,
+      (point) => point.stationIndex,
+    ),
+    addedCalls: keepFirstStations(
+      listAddedCalls(realtime, platformIndexes),
+      (call) => call.trip,
+      (call) => timetable.platforms[getCallPlatformIndex(call)].stationIndex,
     ),
     isOneCallPerTrip: true,
   };
 }
 
 export function filterAreaByLine(
-  { timetable }: DepartureSnapshot,
   area: DepartureArea,
   isLineKept: (lineIndex: number) => boolean,
 ): DepartureArea {
   return {
     ...area,
-    points: area.points.filter((point) =>
-      isLineKept(timetable.patterns[point.patternIndex].lineIndex),
-    ),
+    points: area.points.filter((point) => isLineKept(point.lineIndex)),
     addedCalls: area.addedCalls.filter(({ trip }) => isLineKept(trip.pattern.lineIndex)),
   };
 }

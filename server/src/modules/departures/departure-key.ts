@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { computeSha256 } from '../../common/hash.js';
+import { listBoardingPoints } from '../realtime/boarding-points.js';
 import {
   type Call,
   getCallPlatformIndex,
@@ -8,11 +9,7 @@ import {
   getScheduledDepartureMs,
   type ScheduledTrip,
 } from '../realtime/dated-trip.js';
-import {
-  findCallsScheduledAt,
-  listAddedCalls,
-  listLineBoardingPoints,
-} from '../realtime/find-calls.js';
+import { findCallsScheduledAt, listAddedCalls } from '../realtime/find-calls.js';
 import type { RealtimeState } from '../realtime/realtime-state.js';
 import { getPlatformStation } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
@@ -42,7 +39,7 @@ function listSimultaneousCalls(
   lineIndex: number,
   scheduledMs: number,
 ): Call<ScheduledTrip>[] {
-  const points = listLineBoardingPoints(timetable, station.platformIndexes, lineIndex);
+  const points = listBoardingPoints(timetable, station.platformIndexes, lineIndex);
   return findCallsScheduledAt(timetable, points, scheduledMs);
 }
 

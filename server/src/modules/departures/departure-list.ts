@@ -39,10 +39,8 @@ function getArea(
   throw new ApiError('INVALID_REQUEST', 'query: expected stopId, or lat and lng');
 }
 
-function listAreaModes({ lines, patterns }: Timetable, area: DepartureArea): Mode[] {
-  const modes = new Set(
-    area.points.map((point) => lines[patterns[point.patternIndex].lineIndex].mode),
-  );
+function listAreaModes({ lines }: Timetable, area: DepartureArea): Mode[] {
+  const modes = new Set(area.points.map((point) => lines[point.lineIndex].mode));
   return MODES.filter((mode) => modes.has(mode));
 }
 
@@ -91,7 +89,6 @@ export function listDepartures(context: CoreContext, query: DepartureQuery): Dep
   const origin = readOrigin(query);
   const wholeArea = getArea(snapshot, query, origin);
   const area = filterAreaByLine(
-    snapshot,
     wholeArea,
     (lineIndex) => query.modes?.includes(timetable.lines[lineIndex].mode) ?? true,
   );

@@ -20,7 +20,7 @@ function findNextCall(snapshot: DepartureSnapshot, call: Call): Call | undefined
   const { lineIndex, direction } = call.trip.pattern;
   const station = getPlatformStation(snapshot.timetable, getCallPlatformIndex(call));
   const stationArea = getStationArea(snapshot, station);
-  const area = filterAreaByLine(snapshot, stationArea, (index) => index === lineIndex);
+  const area = filterAreaByLine(stationArea, (index) => index === lineIndex);
   const fromMs = Math.max(getExpectedDepartureMs(call) + 1, snapshot.now.getTime());
   return findFirstAreaCall(
     snapshot,

@@ -3,16 +3,19 @@ import { z } from 'zod';
 import { SeveritySchema } from '../traffic-messages/traffic-messages-schemas.js';
 import { forEachInTimeSlices } from './time-slicing.js';
 
-const FeedInstantSchema = z.iso.datetime({ offset: true });
+const FeedInstantSchema = z.iso.datetime({
+  offset: true,
+  error: 'expected an instant such as 2027-01-12T08:05:00+01:00',
+});
 
 /** `stopId` and `lineId` are ids of this API or of the GTFS feed. `expectedAt` wins over `delayMin`. */
 export const DepartureRecordSchema = z.object({
   stopId: z.string(),
   lineId: z.string(),
-  direction: z.string(),
+  direction: z.string().trim().min(1),
   scheduledAt: FeedInstantSchema,
   expectedAt: FeedInstantSchema,
-  delayMin: z.number().optional(),
+  delayMin: z.number().nullish(),
   cancelled: z.boolean().default(false),
   track: z.string().max(20).nullable().default(null),
   shortTrain: z.boolean().default(false),

@@ -1,6 +1,7 @@
 import { getActiveServiceFlags, getServiceDayStartMs } from '../timetables/service-days.js';
 import { getDepartureSec } from '../timetables/timetable-queries.js';
 import type { Pattern, Timetable } from '../timetables/timetable.js';
+import type { BoardingPoint } from './boarding-points.js';
 import {
   type AddedTrip,
   type Call,
@@ -15,38 +16,6 @@ import {
   PLAUSIBLE_DELAY_RANGE,
   type RealtimeState,
 } from './realtime-state.js';
-
-/** A position at which the trips of a pattern take passengers on. */
-export interface BoardingPoint {
-  patternIndex: number;
-  position: number;
-}
-
-/** Returns the boarding points at `platformIndexes`, in the order of those platforms. */
-export function listBoardingPoints(
-  { platformCalls, patterns }: Timetable,
-  platformIndexes: number[],
-): BoardingPoint[] {
-  const { offsets, patternIndexes, positions } = platformCalls;
-  const points: BoardingPoint[] = [];
-  for (const platformIndex of platformIndexes) {
-    for (let index = offsets[platformIndex]; index < offsets[platformIndex + 1]; index++) {
-      const point = { patternIndex: patternIndexes[index], position: positions[index] };
-      if (patterns[point.patternIndex].canBoard[point.position]) points.push(point);
-    }
-  }
-  return points;
-}
-
-export function listLineBoardingPoints(
-  timetable: Timetable,
-  platformIndexes: number[],
-  lineIndex: number,
-): BoardingPoint[] {
-  return listBoardingPoints(timetable, platformIndexes).filter(
-    ({ patternIndex }) => timetable.patterns[patternIndex].lineIndex === lineIndex,
-  );
-}
 
 /** Returns the index of the pattern's first trip that starts at or after `startSec`. */
 function findFirstTripIndex({ trips }: Timetable, pattern: Pattern, startSec: number): number {
@@ -75,11 +44,11 @@ function findCallsOfDay(
   const toSec = (range.toMs - dayStartMs) / 1000;
 
   const calls: Call<ScheduledTrip>[] = [];
-  for (const { patternIndex, position } of points) {
+  for (const { patternIndex, position, minOffsetSec, maxOffsetSec } of points) {
     const pattern = timetable.patterns[patternIndex];
     const delayRange = realtime.delayRangesByPattern.get(patternIndex);
-    const earliestStartSec = fromSec - pattern.maxDurationSec - (delayRange?.maxSec ?? 0);
-    const latestStartSec = toSec - (delayRange?.minSec ?? 0);
+    const earliestStartSec = fromSec - maxOffsetSec - (delayRange?.maxSec ?? 0);
+    const latestStartSec = toSec - minOffsetSec - (delayRange?.minSec ?? 0);
     const firstIndex = findFirstTripIndex(timetable, pattern, earliestStartSec);
     const endIndex = pattern.firstTripIndex + pattern.tripCount;
     for (let tripIndex = firstIndex; tripIndex < endIndex; tripIndex++) {

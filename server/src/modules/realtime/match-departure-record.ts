@@ -1,8 +1,9 @@
 import { toSlug } from '../gtfs/parse-fields.js';
 import type { Timetable } from '../timetables/timetable.js';
+import { listBoardingPoints } from './boarding-points.js';
 import type { Call, ScheduledTrip } from './dated-trip.js';
 import type { DepartureRecord } from './feed-records.js';
-import { findCallsScheduledAt, listLineBoardingPoints } from './find-calls.js';
+import { findCallsScheduledAt } from './find-calls.js';
 import type { RealtimeStateBuilder } from './realtime-state-builder.js';
 import { isPlausibleDelay } from './realtime-state.js';
 import { resolveLineIndexes, resolvePlatformIndexes } from './resolve-feed-ids.js';
@@ -11,14 +12,17 @@ import { resolveLineIndexes, resolvePlatformIndexes } from './resolve-feed-ids.j
 function findRecordCalls(timetable: Timetable, record: DepartureRecord): Call<ScheduledTrip>[] {
   const platformIndexes = resolvePlatformIndexes(timetable, record.stopId);
   const points = resolveLineIndexes(timetable, record.lineId).flatMap((lineIndex) =>
-    listLineBoardingPoints(timetable, platformIndexes, lineIndex),
+    listBoardingPoints(timetable, platformIndexes, lineIndex),
   );
   const calls = findCallsScheduledAt(timetable, points, Date.parse(record.scheduledAt));
   const exactCalls = calls.filter(({ trip }) => trip.pattern.direction === record.direction);
   if (exactCalls.length > 0) return exactCalls;
-  return calls.filter(({ trip }) =>
-    toSlug(trip.pattern.direction).includes(toSlug(record.direction)),
+  const directionSlug = toSlug(record.direction);
+  const partialCalls = calls.filter(({ trip }) =>
+    toSlug(trip.pattern.direction).includes(directionSlug),
   );
+  const isAmbiguous = new Set(partialCalls.map(({ trip }) => trip.pattern.direction)).size > 1;
+  return isAmbiguous ? [] : partialCalls;
 }
 
 /** Applies a JSON record to its call. It replaces what earlier records and GTFS-Realtime said. */
