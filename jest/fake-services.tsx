@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { createInboxPush } from '@/api/inbox-push';
 import type { BillingService, BillingStatus } from '@/services/billing';
 import type {
   LocalNotificationService,
@@ -82,6 +83,7 @@ export function createFakeServices(
 ): Services {
   return {
     apiUrl: FAKE_API_URL,
+    contactEmail: 'contact@pepin.test',
     map: fakeMap,
     location: createFakeLocation(permission, position),
     secureStorage: createFakeSecureStorage(),
@@ -94,5 +96,6 @@ export function createFakeServices(
       stop: jest.fn(async () => undefined),
     },
     billing: createFakeBilling(),
+    push: createInboxPush(),
   };
 }

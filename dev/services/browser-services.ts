@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 
+import { createInboxPush } from '@/api/inbox-push';
 import type { FileSharingService } from '@/services/file-sharing';
 import type { LockScreenService } from '@/services/lock-screen';
 import type { SecureStorage } from '@/services/secure-storage';
@@ -61,6 +62,7 @@ export const isPanelVisible = localStorage.getItem(PANEL_HIDDEN_KEY) === null;
 
 export const services: Services = {
   apiUrl,
+  contactEmail: 'contact@pepin.example',
   map: browserMap,
   location: browserLocation,
   secureStorage: browserSecureStorage,
@@ -71,4 +73,5 @@ export const services: Services = {
   // A page keeps running without a location session.
   locationSession: { start: () => Promise.resolve(), stop: () => Promise.resolve() },
   billing: createFakeBilling(apiUrl),
+  push: createInboxPush(),
 };

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { createInboxPush } from '@/api/inbox-push';
 import { registerBackgroundWork } from '@/background-work';
 import { createDeviceServices } from '@/services/device-services';
 
@@ -13,7 +14,9 @@ export const isPanelVisible = true;
 
 export const services = createDeviceServices({
   apiUrl,
+  contactEmail: 'contact@pepin.example',
   billing: createFakeBilling(apiUrl),
+  push: createInboxPush(),
 });
 
 registerBackgroundWork(services);

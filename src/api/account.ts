@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 
 import { useLanguage } from '@/stores/preferences-store';
 import { getServerNow } from '@/stores/server-clock-store';
@@ -7,7 +7,7 @@ import { getServerNow } from '@/stores/server-clock-store';
 import { callApi } from './client';
 import { endSession, meQuery, startSession, storeMe } from './me';
 import { queryClient } from './query-client';
-import type { Schemas, User } from './schemas';
+import type { Report, Schemas, User } from './schemas';
 
 export const MAX_DISPLAY_NAME_LENGTH = 20;
 
@@ -57,5 +57,29 @@ export function useUpdateMe(): UseMutationResult<User, Error, Schemas['UserUpdat
 /** Ends the session at once, even offline. The token is revoked if the server is reachable. */
 export function signOut(): void {
   callApi((client) => client.POST('/auth/logout')).catch(() => undefined);
+  endSession();
+}
+
+/** Newest first. */
+export function useMyReports(): UseInfiniteQueryResult<Report[]> {
+  return useInfiniteQuery({
+    queryKey: ['my-reports'],
+    queryFn: ({ pageParam }) =>
+      callApi((client) =>
+        client.GET('/me/reports', { params: { query: { cursor: pageParam || undefined } } }),
+      ),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    staleTime: 0,
+  });
+}
+
+export function fetchAccountExport(): Promise<Schemas['AccountExport']> {
+  return callApi((client) => client.GET('/me/export'));
+}
+
+export async function deleteAccount(): Promise<void> {
+  await callApi((client) => client.DELETE('/me'));
   endSession();
 }

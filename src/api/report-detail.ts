@@ -4,6 +4,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { Coordinates } from '@/lib/geo';
 import { useNetworkId } from '@/stores/preferences-store';
 
+import { useBlockedReportIds } from './blocks';
 import { callApi } from './client';
 import { queryClient } from './query-client';
 import { removeLiveReport, storeLiveReport } from './reports';
@@ -49,6 +50,7 @@ export function useSimilarReports(
   lineIds: string[],
 ): UseQueryResult<Report[]> {
   const network = useNetworkId();
+  const blockedIds = useBlockedReportIds();
   const query = position && {
     network,
     lineIds: lineIds.slice(0, MAX_LINE_COUNT).join(),
@@ -62,6 +64,7 @@ export function useSimilarReports(
         ? async () =>
             (await callApi((client) => client.GET('/similar-reports', { params: { query } }))).items
         : skipToken,
+    select: (reports) => reports.filter(({ id }) => !blockedIds.has(id)),
     gcTime: 0,
   });
 }

@@ -4,6 +4,7 @@ import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useNetworkId } from '@/stores/preferences-store';
 import { useNow } from '@/stores/server-clock-store';
 
+import { useBlockedReportIds } from './blocks';
 import { callApi } from './client';
 import { queryClient } from './query-client';
 import type { NetworkId, Report, Schemas } from './schemas';
@@ -93,12 +94,14 @@ export function storeLiveReport(detail: Schemas['ReportDetail']): void {
   updateLiveReports(networkId, [{ ...subject, ...activity }]);
 }
 
-/** The current network's active reports, newest first. */
+/** The current network's active reports, newest first, without those of blocked authors. */
 export function useLiveReports(): UseQueryResult<Report[]> {
   const networkId = useNetworkId();
   const nowMs = useNow().getTime();
+  const blockedIds = useBlockedReportIds();
   return useQuery({
     ...getLiveReportsQuery(networkId),
-    select: ({ items }) => items.filter(({ expiresAt }) => Date.parse(expiresAt) > nowMs),
+    select: ({ items }) =>
+      items.filter(({ id, expiresAt }) => Date.parse(expiresAt) > nowMs && !blockedIds.has(id)),
   });
 }

@@ -1,4 +1,3 @@
-import type { BillingService } from './billing';
 import { createSentryCrashReporter } from './crash-reporter';
 import { deviceFileSharing } from './file-sharing';
 import { createDeviceNotifications } from './local-notifications';
@@ -9,15 +8,13 @@ import { googleMap } from './map';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 
-interface DeviceSettings {
-  apiUrl: string;
+interface DeviceSettings extends Pick<Services, 'apiUrl' | 'contactEmail' | 'billing' | 'push'> {
   sentryDsn?: string;
-  billing: BillingService;
 }
 
-export function createDeviceServices({ apiUrl, sentryDsn, billing }: DeviceSettings): Services {
+export function createDeviceServices({ sentryDsn, ...settings }: DeviceSettings): Services {
   return {
-    apiUrl,
+    ...settings,
     map: googleMap,
     location: deviceLocation,
     secureStorage: deviceSecureStorage,
@@ -26,6 +23,5 @@ export function createDeviceServices({ apiUrl, sentryDsn, billing }: DeviceSetti
     notifications: createDeviceNotifications(),
     lockScreen: deviceLockScreen,
     locationSession: deviceLocationSession,
-    billing,
   };
 }

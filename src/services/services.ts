@@ -6,11 +6,13 @@ import type { LocationService } from './location';
 import type { LocationSessionService } from './location-session';
 import type { LockScreenService } from './lock-screen';
 import type { MapService } from './map';
+import type { PushService } from './push';
 import type { SecureStorage } from './secure-storage';
 
 /** Everything that needs a device or a vendor. Each entry point supplies its own set. */
 export interface Services {
   apiUrl: string;
+  contactEmail: string;
   map: MapService;
   location: LocationService;
   secureStorage: SecureStorage;
@@ -20,4 +22,5 @@ export interface Services {
   lockScreen: LockScreenService;
   locationSession: LocationSessionService;
   billing: BillingService;
+  push: PushService;
 }

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 
 import { useDeleteComment } from '@/api/comments';
 import type { Comment } from '@/api/comments';
+import { AbuseMenu } from '@/components/moderation/abuse-menu';
 import type { MenuAction } from '@/ui/action-menu';
 
 import { DeletionDialog } from './deletion-dialog';
 import { OverflowMenu } from './overflow-menu';
 import { useReportDetailStrings } from './report-detail.i18n';
 
-export function CommentMenu({ comment }: { comment: Comment }): ReactElement {
+function OwnCommentMenu({ comment }: { comment: Comment }): ReactElement {
   const t = useReportDetailStrings();
   const deletion = useDeleteComment(comment);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -25,7 +26,7 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactElement {
 
   return (
     <>
-      <OverflowMenu title={t('commentMenu')} actions={comment.isOwn ? ownActions : []} />
+      <OverflowMenu title={t('commentMenu')} actions={ownActions} />
       <DeletionDialog
         subject="comment"
         deletion={deletion}
@@ -34,4 +35,13 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactElement {
       />
     </>
   );
+}
+
+export function CommentMenu({ comment }: { comment: Comment }): ReactElement {
+  const t = useReportDetailStrings();
+  const { id, author, isOwn } = comment;
+  if (isOwn) {
+    return <OwnCommentMenu comment={comment} />;
+  }
+  return <AbuseMenu title={t('commentMenu')} item={{ kind: 'comment', id }} author={author} />;
 }

@@ -11,7 +11,9 @@ import { useLiveReports } from '@/api/reports';
 import type { Report } from '@/api/schemas';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryView, StaleDataBanner } from '@/components/common/query-view';
+import { useMarkThreadRead } from '@/components/inbox/use-mark-thread-read';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useNow } from '@/hooks/use-now';
 import { formatTimeOfDay } from '@/lib/paris-time';
 import { EmptyState } from '@/ui/empty-state';
@@ -51,6 +53,7 @@ function ReportPage({ report, banner }: ReportPageProps): ReactElement {
   const tCommon = useCommonStrings();
   const { formatAge } = useFormatters();
   const now = useNow();
+  const { permission, requestPermission } = useNotificationPermission();
   const scrollRef = useRef<ScrollView>(null);
   const inputRef = useRef<TextInput>(null);
   const detail = 'author' in report ? report : undefined;
@@ -62,7 +65,11 @@ function ReportPage({ report, banner }: ReportPageProps): ReactElement {
     inputRef.current?.focus();
   }
 
-  function revealComment({ parentId }: Comment): void {
+  function handleCommentSent({ parentId }: Comment): void {
+    // The rider can now get a reply, which is the reason to ask.
+    if (permission === 'undetermined') {
+      void requestPermission();
+    }
     if (parentId === null) {
       requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
     }
@@ -79,7 +86,7 @@ function ReportPage({ report, banner }: ReportPageProps): ReactElement {
       scrollRef={scrollRef}
       footer={
         status !== 'hidden' && (
-          <CommentBox reportId={report.id} inputRef={inputRef} onSent={revealComment} />
+          <CommentBox reportId={report.id} inputRef={inputRef} onSent={handleCommentSent} />
         )
       }
     >
@@ -100,6 +107,7 @@ export function ReportDetailScreen(): ReactElement {
   const liveQuery = useLiveReports();
   const liveReport = liveQuery.data?.find(({ id }) => id === reportId);
   useStreamInvalidation(reportId, liveReport);
+  useMarkThreadRead(reportId);
 
   const { error, isFetching, refetch } = detailQuery;
   const unavailableCode = UNAVAILABLE_CODES.find(

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { ReportDetail } from '@/api/report-detail';
+import type { Report } from '@/api/schemas';
+import { AbuseMenu } from '@/components/moderation/abuse-menu';
 import type { MenuAction } from '@/ui/action-menu';
 import { navigateBack } from '@/ui/navigate-back';
 
@@ -10,7 +12,12 @@ import { DeleteReportDialog } from './delete-report-dialog';
 import { OverflowMenu } from './overflow-menu';
 import { useReportDetailStrings } from './report-detail.i18n';
 
-export function ReportMenu({ report }: { report: ReportDetail }): ReactElement {
+interface OwnReportMenuProps {
+  report: Pick<Report, 'id' | 'networkId' | 'status'>;
+  onDeleted?: () => void;
+}
+
+export function OwnReportMenu({ report, onDeleted }: OwnReportMenuProps): ReactElement {
   const t = useReportDetailStrings();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -29,13 +36,28 @@ export function ReportMenu({ report }: { report: ReportDetail }): ReactElement {
 
   return (
     <>
-      <OverflowMenu title={t('reportMenu')} actions={report.isOwn ? ownActions : []} />
+      <OverflowMenu title={t('reportMenu')} actions={ownActions} />
       <DeleteReportDialog
         report={report}
         isVisible={isDeleting}
         onClose={() => setIsDeleting(false)}
-        onDeleted={navigateBack}
+        onDeleted={onDeleted}
       />
     </>
+  );
+}
+
+export function ReportMenu({ report }: { report: ReportDetail }): ReactElement {
+  const t = useReportDetailStrings();
+  if (report.isOwn) {
+    return <OwnReportMenu report={report} onDeleted={navigateBack} />;
+  }
+  return (
+    <AbuseMenu
+      title={t('reportMenu')}
+      item={{ kind: 'report', id: report.id }}
+      author={report.author}
+      onBlocked={navigateBack}
+    />
   );
 }

@@ -4,6 +4,8 @@ import { AlertWatcher } from '@/components/alerts/alert-watcher';
 import { JourneyHistoryWatcher } from '@/components/journeys/journey-history-watcher';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { DailyBonusWatcher } from '@/components/game/daily-bonus-watcher';
+import { PushWatcher } from '@/components/inbox/push-watcher';
+import { BlocksWatcher } from '@/components/moderation/blocks-watcher';
 import { ReportQueueWatcher } from '@/components/report-queue/report-queue-watcher';
 
 import { LiveReportsWatcher } from './live-reports-watcher';
@@ -18,6 +20,8 @@ export function BackgroundWatchers(): ReactElement {
       <PositionWatcher />
       <LiveReportsWatcher />
       <ReportQueueWatcher />
+      <BlocksWatcher />
+      <PushWatcher />
       <AlertWatcher />
       <JourneyHistoryWatcher />
       <DailyBonusWatcher />

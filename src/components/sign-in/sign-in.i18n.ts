@@ -2,6 +2,8 @@ import { createStringsHook } from '@/lib/i18n';
 
 export const useSignInStrings = createStringsHook('sign-in', {
   fr: {
+    signIn: 'Se connecter',
+    required: 'Connectez-vous pour voir cette page',
     emailTitle: 'Connectez-vous',
     emailMessage: 'Pas de mot de passe : vous recevez un code par e-mail. Le compte est gratuit.',
     email: 'Adresse e-mail',
@@ -29,6 +31,8 @@ export const useSignInStrings = createStringsHook('sign-in', {
     finish: 'C’est parti',
   },
   en: {
+    signIn: 'Sign in',
+    required: 'Sign in to see this page',
     emailTitle: 'Sign in',
     emailMessage: 'No password: you get a code by email. The account is free.',
     email: 'Email address',

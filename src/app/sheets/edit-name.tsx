@@ -1,0 +1,1 @@
+export { EditNameSheet as default } from '@/components/profile/edit-name-sheet';
