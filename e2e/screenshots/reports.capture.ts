@@ -51,9 +51,10 @@ test('report sheet', async ({ api, openRider }) => {
   await page.getByRole('button', { name: 'Continuer' }).click();
 
   await sheet.getByRole('button', { name: /^Envoyer/ }).click();
-  await waitUntilBadgeHidden(page);
+  await expect(page.getByText('Signalement envoyé')).toBeVisible();
   await rider.capture('report-sheet-sent');
   await page.getByRole('button', { name: 'Terminé' }).click();
+  await waitUntilBadgeHidden(page);
 
   await rider.goto(SHEET_PATH);
   await pressAndHold(sheet.getByRole('radio', { name: 'Travaux' }));
