@@ -80,6 +80,7 @@ test('report sheet without a usable position', async ({ openRider }) => {
 
   await rider.moveTo(FAR_FROM_STOPS);
   await expect(rider.page.getByText(/^Aucun arrêt à moins/)).toBeVisible();
+  await rider.page.getByRole('checkbox', { name: 'Métro D' }).click();
   await rider.capture('report-sheet-no-stop');
 
   const deniedRider = await openRider({ email: createEmail(), path: SHEET_PATH });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLines, useLinesWithIds } from '@/api/lines';
 import type { Line } from '@/api/schemas';
+import { LineBadgeList } from '@/components/common/line-badge-list';
 import { QueryView } from '@/components/common/query-view';
 import { useLineLabels } from '@/components/common/use-line-labels';
 import { LineChoices } from '@/components/map/line-filter-section';
@@ -19,9 +20,18 @@ import { Touchable } from '@/ui/touchable';
 import { useNewReportStrings } from './new-report.i18n';
 import type { ReportTarget } from './use-report-target';
 
-function LineToggle({ line, target }: { line: Line; target: ReportTarget }): ReactElement {
+const MAX_BADGE_COUNT = 4;
+
+interface LineToggleProps {
+  line: Line;
+  target: ReportTarget;
+  /** Namesakes need their termini in the network's list, but not among one stop's lines. */
+  hasTermini: boolean;
+}
+
+function LineToggle({ line, target, hasTermini }: LineToggleProps): ReactElement {
   const { formatLineName, formatTermini } = useLineLabels();
-  const termini = line.termini && formatTermini(line.termini);
+  const termini = hasTermini && line.termini ? formatTermini(line.termini) : undefined;
   const isSelected = target.lineIds.includes(line.id);
   return (
     <Touchable
@@ -58,18 +68,25 @@ export function LineToggles({ target, isWaitingForStops }: LineTogglesProps): Re
   const t = useNewReportStrings();
   const linesQuery = useLines();
   const offeredLines = useLinesWithIds(target.offeredLineIds);
+  const selectedLines = useLinesWithIds(target.lineIds);
   const [isExpanded, setIsExpanded] = useState(false);
   const isNetworkShown = isExpanded || (target.stop === null && !isWaitingForStops);
   const renderLine = (line: Line): ReactElement => (
-    <LineToggle key={line.id} line={line} target={target} />
+    <LineToggle key={line.id} line={line} target={target} hasTermini={isNetworkShown} />
   );
 
   return (
     <View style={styles.section}>
-      <SectionHeader
-        title={t('lines')}
-        hint={target.lineIds.length === 0 ? t('noLineHint') : undefined}
-      />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <SectionHeader
+            title={t('lines')}
+            hint={target.lineIds.length === 0 ? t('noLineHint') : undefined}
+          />
+        </View>
+        {/* A search can take a selected line out of the list. */}
+        {isNetworkShown && <LineBadgeList lines={selectedLines} maxCount={MAX_BADGE_COUNT} />}
+      </View>
       {isNetworkShown ? (
         <QueryView query={linesQuery} isCompact>
           {(lines) => (
@@ -92,6 +109,8 @@ export function LineToggles({ target, isWaitingForStops }: LineTogglesProps): Re
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
+  header: { minHeight: 22, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   toggle: {
     maxWidth: '100%',
     flexDirection: 'row',
