@@ -15,6 +15,8 @@ import { Touchable } from '@/ui/touchable';
 import { useNewReportStrings } from './new-report.i18n';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+// On a shorter screen, smaller tiles leave the stop and its lines in view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface TypeGridProps {
   selectedType: ReportType | null;
@@ -30,7 +32,8 @@ function TypeTile({
 }: TypeGridProps & { type: ReportType }): ReactElement {
   const t = useNewReportStrings();
   const label = useCommonStrings()(`reportType.${type}`);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const { color } = REPORT_TYPE_STYLES[type];
   const isSelected = type === selectedType;
 
@@ -52,12 +55,13 @@ function TypeTile({
       }}
       style={[
         styles.tile,
+        isCompact && styles.compactTile,
         fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.wideTile,
         isSelected && { borderColor: color, backgroundColor: withAlpha(color, 0.16) },
       ]}
     >
       <View style={selectedType !== null && !isSelected && styles.dimmed}>
-        <ReportTypeIcon type={type} size={46} />
+        <ReportTypeIcon type={type} size={isCompact ? 30 : 46} />
       </View>
       <Text variant="label" align="center">
         {label}
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.sunken,
   },
+  compactTile: { gap: spacing.xxs, paddingVertical: 6 },
   wideTile: { flexBasis: '45%' },
   dimmed: { opacity: 0.45 },
   tick: { position: 'absolute', top: spacing.xs, right: spacing.xs },
