@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns';
 
 import type { Schemas } from '@/api/schemas';
 
+import { buildErrorReply } from '../support/error-reply';
 import { createEmail, expect, test } from '../support/fixtures';
 import { findPin, openReportSheet, pressAndHold } from '../support/report-sheet';
 import { BELLECOUR, createReport } from '../support/reports';
@@ -10,15 +11,6 @@ import { BELLECOUR, createReport } from '../support/reports';
 const NEAR_BELLECOUR = { lat: 45.7581, lng: 4.8331 };
 const FAR_FROM_STOPS = { lat: 45.79, lng: 4.8 };
 const SHEET_PATH = '/sheets/new-report';
-
-function buildErrorReply(status: number, code: string, retryAfterS = 0) {
-  const headers = {
-    'Access-Control-Allow-Origin': '*',
-    'Access-Control-Expose-Headers': 'Retry-After',
-    'Retry-After': String(retryAfterS),
-  };
-  return { status, headers, json: { error: { code, message: code } } };
-}
 
 /** A rider's first report earns a badge, whose card covers the top of the screen. */
 async function waitUntilBadgeHidden(page: Page) {

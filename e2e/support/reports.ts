@@ -8,9 +8,8 @@ type NewReport = Schemas['NewReport'];
 
 export const BELLECOUR = { lat: 45.7578, lng: 4.8335 };
 
-/** Files a report as a new rider, so that no rate limit applies: a delay on line A at Bellecour. */
-export async function createReport(api: ApiClient, overrides: Partial<NewReport> = {}) {
-  const author = await api.signIn();
+/** The default is a delay on line A at Bellecour. */
+export function createReportAs(author: ApiClient, overrides: Partial<NewReport> = {}) {
   return author.post<Schemas['ReportDetail']>('/reports', {
     id: randomUUID(),
     networkId: 'lyon',
@@ -21,4 +20,9 @@ export async function createReport(api: ApiClient, overrides: Partial<NewReport>
     accuracyM: 15,
     ...overrides,
   });
+}
+
+/** Files a report as a new rider, so that no rate limit applies. */
+export async function createReport(api: ApiClient, overrides: Partial<NewReport> = {}) {
+  return createReportAs(await api.signIn(), overrides);
 }
