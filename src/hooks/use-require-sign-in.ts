@@ -32,15 +32,17 @@ function discardInterruptedAction(): void {
   interruptedAction = undefined;
 }
 
+// Inside a hook, React Compiler would replace `action` with a later read of the module variable.
+function finishSignIn(): void {
+  const action = interruptedAction;
+  discardInterruptedAction();
+  navigateBack();
+  action?.();
+}
+
 /** For the Sign-in screen: returns the function that closes it and resumes the action. */
 export function useFinishSignIn(): () => void {
   // An action that the rider abandoned must not run at a later sign-in.
   useEffect(() => discardInterruptedAction, []);
-
-  return () => {
-    const action = interruptedAction;
-    discardInterruptedAction();
-    navigateBack();
-    action?.();
-  };
+  return finishSignIn;
 }
