@@ -179,7 +179,7 @@ CREATE TABLE `moderation_actions` (
 	`action` enum('hide','restore','suspend','reinstate','auto_hide') NOT NULL,
 	`moderator_id` varchar(64) COLLATE utf8mb4_bin,
 	`author_id` varchar(64) COLLATE utf8mb4_bin,
-	`report_id` varchar(64) COLLATE utf8mb4_bin NOT NULL,
+	`report_id` varchar(64) COLLATE utf8mb4_bin,
 	`comment_id` varchar(64) COLLATE utf8mb4_bin,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `moderation_actions_id` PRIMARY KEY(`id`)

@@ -4,6 +4,7 @@ import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
 import { setAirConditioningCommand } from './modules/departures/set-air-conditioning-command.js';
 import { setRoleCommand } from './modules/moderation/set-role-command.js';
+import { setSuspensionCommand } from './modules/moderation/set-suspension-command.js';
 import { setPremiumCommand } from './modules/premium/set-premium-command.js';
 import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
 import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
@@ -17,6 +18,7 @@ const program = new Command('pepin').description('Operator commands. Each reads 
 
 program.addCommand(migrateDatabaseCommand);
 program.addCommand(setRoleCommand);
+program.addCommand(setSuspensionCommand);
 program.addCommand(setPremiumCommand);
 program.addCommand(importGtfsCommand);
 program.addCommand(importAddressesCommand);

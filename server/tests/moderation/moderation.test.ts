@@ -224,14 +224,26 @@ describe('a suspension', () => {
   });
 });
 
-describe('set-role', () => {
-  it('opens the queue to an existing session', async () => {
-    await promisify(execFile)(
+describe('operator commands', () => {
+  function runCli(...commandArguments: string[]) {
+    return promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'src/cli.ts', 'set-role', users.author.email, 'moderator'],
+      ['--import', 'tsx', 'src/cli.ts', ...commandArguments],
       { env: { ...process.env, DATABASE_URL: server.context.database.url } },
     );
+  }
+
+  it('set-role opens the queue to an existing session', async () => {
+    await runCli('set-role', users.author.email, 'moderator');
 
     expect((await users.author.get('/moderation/queue')).status).toBe(200);
+  });
+
+  it('set-suspension reinstates a suspended user', async () => {
+    const user = await server.createUser({ suspendedAt: server.clock.getNow() });
+
+    await runCli('set-suspension', user.email, 'false');
+
+    expect((await postReport(user)).status).toBe(201);
   });
 });

@@ -40,10 +40,11 @@ export const flags = mysqlTable(
 export const moderationActions = mysqlTable('moderation_actions', {
   id: bigint({ mode: 'number' }).autoincrement().primaryKey(),
   action: mysqlEnum(LOGGED_ACTIONS).notNull(),
-  /** Null for `auto_hide`, and once the moderator has deleted their account. */
+  /** Null for `auto_hide`, for an operator command, and once the moderator has deleted their account. */
   moderatorId: idColumn().references(() => users.id, { onDelete: 'set null' }),
   authorId: idColumn().references(() => users.id, { onDelete: 'set null' }),
-  reportId: idColumn().notNull(),
+  /** Null for an operator command. */
+  reportId: idColumn(),
   commentId: idColumn(),
   createdAt: instantColumn().notNull(),
 });

@@ -43,7 +43,7 @@ export const NewModerationActionSchema = z
 
 export const LoggedActionSchema = z.object({
   action: z.enum(LOGGED_ACTIONS),
-  reportId: IdSchema,
+  reportId: IdSchema.nullable(),
   commentId: IdSchema.nullable(),
   createdAt: InstantSchema,
 });
