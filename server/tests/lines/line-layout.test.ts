@@ -67,6 +67,25 @@ describe('geometry', () => {
     ]);
   });
 
+  it('draws a non-stop train through the stations of the line whose track it shares', async () => {
+    const { lines } = await buildTestTimetable({
+      networkId: 'ile-de-france',
+      stops: { Paris: [48.84, 2.37], Yerres: [48.71, 2.48], Melun: [48.53, 2.49] },
+      lines: [
+        { shortName: 'D', mode: 'rer', trips: ['Paris 08:00, Yerres 08:20, Melun 08:50'] },
+        { shortName: 'R', mode: 'transilien', trips: ['Paris 08:00, Melun 08:25'] },
+      ],
+    });
+
+    expect(lines[1].paths).toEqual([
+      [
+        [2.37, 48.84],
+        [2.48, 48.71],
+        [2.49, 48.53],
+      ],
+    ]);
+  });
+
   it('draws each arm of a fork', async () => {
     const { lines } = await buildLine(['ABC', 'ABX']);
 

@@ -1,5 +1,6 @@
 import { listLineBranches } from '../lines/line-branches.js';
 import { buildLinePaths } from '../lines/line-paths.js';
+import { buildTrainTracks } from '../lines/train-tracks.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { groupBy } from '../timetables/collections.js';
 import { listLineStationIndexes } from '../timetables/timetable-queries.js';
@@ -38,6 +39,7 @@ export function assembleTimetable(
   };
 
   const shapes = new Map(feeds.flatMap((feed) => [...feed.shapes]));
+  const trainTracks = buildTrainTracks(data);
   data.lines.forEach((line, lineIndex) => {
     for (const stationIndex of listLineStationIndexes(data, line)) {
       data.stations[stationIndex].lineIndexes.push(lineIndex);
@@ -46,7 +48,9 @@ export function assembleTimetable(
     const endIndexes = [mainBranch[0], mainBranch[mainBranch.length - 1]];
     line.termini = endIndexes.map((stationIndex) => data.stations[stationIndex].name);
     if (line.mode !== 'bus') {
-      line.paths = buildLinePaths(data, line, (index) => shapes.get(feedPatterns[index]));
+      line.paths = buildLinePaths(data, line, trainTracks, (index) =>
+        shapes.get(feedPatterns[index]),
+      );
     }
   });
   for (const namesakes of groupBy(data.lines, getLineNameKey).values()) {
