@@ -44,6 +44,8 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
     'GET /me': me,
     'GET /networks': { items: [buildNetwork()] },
     'GET /lines': { items: [buildLine()] },
+    'GET /line-statuses': { items: [] },
+    'GET /main-stops': { items: [] },
     'GET /reports': { version: 0, items: [] },
     ...options.routes,
   });

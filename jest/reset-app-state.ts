@@ -4,6 +4,7 @@ import { act, configure } from '@testing-library/react-native';
 
 import { setApiUrl } from '@/api/client';
 import { queryClient } from '@/api/query-client';
+import { useFavoritesStore } from '@/stores/favorites-store';
 import { useFilterStore } from '@/stores/filter-store';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useServerClockStore } from '@/stores/server-clock-store';
@@ -25,6 +26,7 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   jest.clearAllMocks();
   queryClient.clear();
+  useFavoritesStore.setState(useFavoritesStore.getInitialState());
   useFilterStore.setState(useFilterStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useServerClockStore.setState(useServerClockStore.getInitialState());

@@ -3,6 +3,7 @@ import { clearPrivateQueries } from '@/api/query-client';
 import { connectQueryManagers } from '@/api/query-managers';
 import { restoreQueries, saveQueriesOnChange } from '@/api/query-persistence';
 import type { Services } from '@/services/services';
+import { useFavoritesStore } from '@/stores/favorites-store';
 import { useFilterStore } from '@/stores/filter-store';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { restoreSession, saveSessionOnChange, useSessionStore } from '@/stores/session-store';
@@ -18,6 +19,7 @@ async function restoreState({ apiUrl, secureStorage, crashReporter }: Services):
     restoreQueries().catch(crashReporter.captureError),
     usePreferencesStore.persist.rehydrate(),
     useFilterStore.persist.rehydrate(),
+    useFavoritesStore.persist.rehydrate(),
   ]);
   if (useSessionStore.getState().session === null) {
     // The app may have been closed between a sign-out and the next write of the cache.

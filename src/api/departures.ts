@@ -70,12 +70,14 @@ interface DeparturesOptions {
   filters?: DepartureFilters;
   /** While false, the cached list is returned and nothing is fetched. */
   isEnabled?: boolean;
+  refreshIntervalMs?: number;
 }
 
 export function useDepartures({
   stopId,
   filters = NO_DEPARTURE_FILTERS,
   isEnabled = true,
+  refreshIntervalMs = REFRESH_INTERVAL_MS,
 }: DeparturesOptions): DeparturesQuery {
   const network = useNetworkId();
   const hasPosition = usePositionStore((state) => state.position !== null);
@@ -86,7 +88,7 @@ export function useDepartures({
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: isEnabled && (stopId !== undefined || hasPosition),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: refreshIntervalMs,
     meta: { persist: !hasDepartureFilters(filters), isPublic: true },
   });
 }

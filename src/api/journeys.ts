@@ -67,7 +67,7 @@ export function useJourneys(
     refetchInterval: REFRESH_INTERVAL_MS,
     subscribed: isVisible,
     gcTime: GC_TIME_MS,
-    meta: { persist: !departAt && !arriveBy && !excludedLineIds },
+    meta: { persist: !departAt && !arriveBy && !excludedLineIds, isPublic: true },
   });
 }
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
 import { useNetworkId } from '@/stores/preferences-store';
 
@@ -26,7 +26,7 @@ export function useLines(): UseQueryResult<Line[]> {
     queryFn: async () =>
       (await callApi((client) => client.GET('/lines', { params: { query: { network } } }))).items,
     staleTime: TIMETABLE_STALE_TIME_MS,
-    meta: { persist: true, isPublic: true },
+    meta: { persist: true, isPublic: true, isEssential: true },
   });
 }
 
@@ -41,13 +41,17 @@ export function useLinesWithIds(lineIds: readonly string[]): Line[] {
   return lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
 }
 
-export function useLineDetail(id: string): UseQueryResult<Schemas['LineDetail']> {
-  return useQuery({
+export function createLineDetailQuery(id: string): UseQueryOptions<Schemas['LineDetail']> {
+  return {
     queryKey: ['line', id],
     queryFn: () => callApi((client) => client.GET('/lines/{id}', { params: { path: { id } } })),
     staleTime: TIMETABLE_STALE_TIME_MS,
     meta: { persist: true, isPublic: true },
-  });
+  };
+}
+
+export function useLineDetail(id: string): UseQueryResult<Schemas['LineDetail']> {
+  return useQuery(createLineDetailQuery(id));
 }
 
 export function useLineGeometries(): UseQueryResult<Schemas['LineGeometry'][]> {
@@ -59,6 +63,6 @@ export function useLineGeometries(): UseQueryResult<Schemas['LineGeometry'][]> {
       return (await callApi((client) => client.GET('/line-geometries', { params }))).items;
     },
     staleTime: TIMETABLE_STALE_TIME_MS,
-    meta: { persist: true, isPublic: true },
+    meta: { persist: true, isPublic: true, isEssential: true },
   });
 }

@@ -11,7 +11,7 @@ export const networksQuery = queryOptions({
   queryKey: ['networks'],
   queryFn: async () => (await callApi((client) => client.GET('/networks'))).items,
   staleTime: TIMETABLE_STALE_TIME_MS,
-  meta: { persist: true, isPublic: true },
+  meta: { persist: true, isPublic: true, isEssential: true },
 });
 
 export function useNetworks(): UseQueryResult<Network[]> {

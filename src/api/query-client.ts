@@ -9,6 +9,8 @@ import { isTransientError } from './api-error';
 interface QueryMeta extends Record<string, unknown> {
   /** Saves the data to the device, for a start without network. */
   persist?: boolean;
+  /** Saved before any other query when the saved cache is full. */
+  isEssential?: boolean;
   /** The data is the same for every rider, so it survives a sign-out. */
   isPublic?: boolean;
 }

@@ -9,8 +9,8 @@ import { hoursToMilliseconds } from 'date-fns';
 
 import { queryClient } from './query-client';
 
-// The cache is one AsyncStorage row, which Android cannot read back past about 2 MB.
-const MAX_CACHE_LENGTH = 1_400_000;
+// The cache is one AsyncStorage row, which Android cannot read back past 2 MB of UTF-8.
+const MAX_CACHE_BYTES = 1_800_000;
 const MAX_CACHE_AGE_MS = hoursToMilliseconds(7 * 24);
 const WRITE_THROTTLE_MS = 2_000;
 // Change it when a persisted response changes shape.
@@ -24,18 +24,24 @@ function removeError(query: PersistedQuery): PersistedQuery {
   return { ...query, state: { ...state, status: 'success', isInvalidated: true } };
 }
 
-/** Serializes the most recently updated queries that fit in MAX_CACHE_LENGTH. */
+function compareByPriority(left: PersistedQuery, right: PersistedQuery): number {
+  return (
+    Number(right.meta?.isEssential === true) - Number(left.meta?.isEssential === true) ||
+    right.state.dataUpdatedAt - left.state.dataUpdatedAt
+  );
+}
+
+/** Serializes the queries that fit in MAX_CACHE_BYTES: the essential ones, then the newest. */
 export function serializeCache(client: PersistedClient): string {
-  const newestFirst = client.clientState.queries
-    .map(removeError)
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt);
+  const candidates = client.clientState.queries.map(removeError).sort(compareByPriority);
+  const encoder = new TextEncoder();
   const queries: PersistedQuery[] = [];
-  let remainingLength = MAX_CACHE_LENGTH;
-  for (const query of newestFirst) {
-    const { length } = JSON.stringify(query);
-    if (length <= remainingLength) {
+  let remainingBytes = MAX_CACHE_BYTES;
+  for (const query of candidates) {
+    const { byteLength } = encoder.encode(JSON.stringify(query));
+    if (byteLength <= remainingBytes) {
       queries.push(query);
-      remainingLength -= length;
+      remainingBytes -= byteLength;
     }
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

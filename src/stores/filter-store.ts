@@ -54,6 +54,20 @@ export function toggleLineFilter(networkId: NetworkId, lineId: string): void {
   }));
 }
 
+/** A null `newLineId` removes the filter on `lineId`. */
+export function replaceLineFilter(
+  networkId: NetworkId,
+  lineId: string,
+  newLineId: string | null,
+): void {
+  useFilterStore.setState(({ lineIdsByNetwork }) => {
+    const lineIds = (lineIdsByNetwork[networkId] ?? []).flatMap((id) =>
+      id === lineId ? (newLineId ?? []) : id,
+    );
+    return { lineIdsByNetwork: { ...lineIdsByNetwork, [networkId]: [...new Set(lineIds)] } };
+  });
+}
+
 export function clearFilters(networkId: NetworkId): void {
   useFilterStore.setState(({ lineIdsByNetwork }) => ({
     types: [],

@@ -9,7 +9,9 @@ import type { Stop } from '@/api/schemas';
 import { useStop } from '@/api/stops';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryView } from '@/components/common/query-view';
+import { FavoriteStopButton } from '@/components/favorites/favorite-buttons';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { useNetworkId } from '@/stores/preferences-store';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Page } from '@/ui/page';
@@ -75,6 +77,7 @@ export function StopScreen(): ReactElement {
   const { stopId } = useLocalSearchParams<{ stopId: string }>();
   const query = useStop(stopId);
   const stop = query.data;
+  const networkId = useNetworkId();
 
   function renderContent(): ReactElement {
     if (stop) {
@@ -95,6 +98,7 @@ export function StopScreen(): ReactElement {
     <Page
       title={stop?.name ?? t('stopTitle')}
       backLabel={tCommon('back')}
+      action={stop?.networkId === networkId && <FavoriteStopButton stop={stop} />}
       footer={stop && <StopActions stop={stop} />}
       isScrollable={false}
       isPadded={false}

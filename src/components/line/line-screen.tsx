@@ -5,6 +5,8 @@ import { hasErrorCode } from '@/api/api-error';
 import { useLineDetail, useLinesById } from '@/api/lines';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { useLineLabels } from '@/components/common/use-line-labels';
+import { FavoriteLineButton } from '@/components/favorites/favorite-buttons';
+import { LineStatusBanner } from '@/components/traffic/line-status-banner';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { setNetworkId, useNetworkId } from '@/stores/preferences-store';
@@ -54,6 +56,7 @@ export function LineScreen(): ReactElement {
       subtitle={line?.termini && formatTermini(line.termini)}
       titleLeading={line && <LineBadge line={line} size="large" />}
       backLabel={tCommon('back')}
+      action={line && !isOnOtherNetwork && <FavoriteLineButton line={line} />}
       footer={
         !isOnOtherNetwork && (
           <Button
@@ -77,6 +80,7 @@ export function LineScreen(): ReactElement {
         />
       ) : (
         <>
+          <LineStatusBanner lineId={lineId} />
           <MessagesSection lineId={lineId} />
           <ReportsSection lineId={lineId} />
         </>

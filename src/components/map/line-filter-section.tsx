@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useLines } from '@/api/lines';
 import type { Line } from '@/api/schemas';
 import { QueryView } from '@/components/common/query-view';
+import { moveToFront } from '@/lib/move-to-front';
+import { useFavorites } from '@/stores/favorites-store';
 import { useReportFilters } from '@/stores/filter-store';
 import { ChipRow } from '@/ui/chip';
 import { Section } from '@/ui/section-header';
@@ -37,7 +39,12 @@ export function LineChoices({ lines, firstLineIds, renderLine }: LineChoicesProp
   const [searchText, setSearchText] = useState('');
   // The order is fixed when the sheet opens, so that a chip does not move under the finger.
   const [initialFirstLineIds] = useState(firstLineIds);
-  const matches = findLines(lines, searchText, initialFirstLineIds);
+  const { lineIds: favoriteLineIds } = useFavorites();
+  const matches = findLines(
+    moveToFront(lines, ({ id }) => favoriteLineIds.includes(id)),
+    searchText,
+    [...favoriteLineIds, ...initialFirstLineIds],
+  );
   const remainingCount = matches.length - MAX_CHIP_COUNT;
 
   return (

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useLineGeometries } from '@/api/lines';
 import type { Line } from '@/api/schemas';
+import { useStatusLayer } from '@/components/traffic/status-layer-store';
+import { STATUS_STYLES } from '@/components/traffic/status-styles';
+import type { LineStroke } from '@/components/traffic/status-styles';
 import { useServices } from '@/services/services-context';
 import { useReportFilters } from '@/stores/filter-store';
 import { getVisibleColor, withAlpha } from '@/ui/color';
@@ -24,22 +27,34 @@ const Z_INDEXES: Record<Line['mode'], number> = {
   metro: 5,
 };
 
+function getLineStroke(mode: Line['mode'], color: string): LineStroke {
+  return {
+    strokeColor: getVisibleColor(color),
+    strokeRatio: mode === 'tram' ? TRAM_WIDTH_RATIO : 1,
+    zIndex: Z_INDEXES[mode],
+  };
+}
+
 /** `zoomLevel` is an integer, so that a pan redraws no polyline. */
 export function LinesLayer({ zoomLevel }: { zoomLevel: number }): ReactElement[] {
   const { Polyline } = useServices().map;
   const { lineIds } = useReportFilters();
+  const statusLayer = useStatusLayer();
   const paths = buildLinePaths(useLineGeometries().data ?? []);
   const width = WIDTH_STEPS.find(({ minZoom }) => zoomLevel >= minZoom)?.width ?? MIN_WIDTH;
 
   return paths.map(({ key, lineId, mode, color, coordinates }) => {
     const isDimmed = lineIds.length > 0 && !lineIds.includes(lineId);
+    const { strokeColor, strokeRatio, zIndex } = statusLayer.isVisible
+      ? STATUS_STYLES[statusLayer.getStatus(lineId).status]
+      : getLineStroke(mode, color);
     return (
       <Polyline
         key={key}
         coordinates={coordinates}
-        strokeColor={withAlpha(getVisibleColor(color), isDimmed ? DIMMED_OPACITY : 1)}
-        strokeWidth={mode === 'tram' ? width * TRAM_WIDTH_RATIO : width}
-        zIndex={isDimmed ? 0 : Z_INDEXES[mode]}
+        strokeColor={withAlpha(strokeColor, isDimmed ? DIMMED_OPACITY : 1)}
+        strokeWidth={width * strokeRatio}
+        zIndex={isDimmed ? 0 : zIndex}
         lineCap="round"
         lineJoin="round"
       />

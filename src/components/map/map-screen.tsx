@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentNetwork, useNetworks } from '@/api/networks';
 import type { Network } from '@/api/schemas';
 import { QueryView } from '@/components/common/query-view';
+import { CommuteCard } from '@/components/favorites/commute-card';
+import { StatusLayerToggle } from '@/components/traffic/status-layer-toggle';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { Button } from '@/ui/button';
 import { Page } from '@/ui/page';
@@ -47,8 +49,12 @@ function MapWithControls({ network }: { network: Network }): ReactElement {
         <FilterBar isFloating />
         <MapNotices network={network} />
       </View>
-      <View style={styles.sideButtons}>
-        <RecenterButton network={network} onRecenter={camera.recenter} />
+      <View style={styles.cardRow}>
+        <CommuteCard />
+        <View style={styles.sideButtons}>
+          <StatusLayerToggle />
+          <RecenterButton network={network} onRecenter={camera.recenter} />
+        </View>
       </View>
       <View
         style={styles.bottomBar}
@@ -84,7 +90,15 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   top: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
   searchRow: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
-  sideButtons: { alignSelf: 'flex-end', gap: spacing.sm, margin: spacing.md },
+  cardRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  sideButtons: { marginLeft: 'auto', gap: spacing.sm },
   bottomBar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

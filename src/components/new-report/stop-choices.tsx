@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import { toServerTime } from '@/stores/server-clock-store';
 import { Chip, ChipRow } from '@/ui/chip';
 import { SectionHeader } from '@/ui/section-header';
 import { Text } from '@/ui/text';
@@ -44,10 +46,16 @@ function StopChips({ stops, stop: selectedStop, selectStop }: ReportTarget): Rea
 
 export function StopChoices({ target, isLocating }: StopChoicesProps): ReactElement {
   const t = useNewReportStrings();
-  const { stops, stopsStatus } = target;
+  const { formatAge } = useFormatters();
+  const now = useNow();
+  const { stops, stopsStatus, stopsSavedAtMs } = target;
+  const hint =
+    stopsSavedAtMs === null
+      ? t('optional')
+      : t('savedStops', { age: formatAge(toServerTime(stopsSavedAtMs), now) });
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('stop')} hint={t('optional')} />
+      <SectionHeader title={t('stop')} hint={hint} />
       {stops.length > 0 ? (
         <StopChips {...target} />
       ) : (

@@ -50,14 +50,14 @@ export function LocationList({
     }
     const line = linesById.get(location.id);
     const title = line ? formatLineName(line) : t('lineName', { name: location.name });
-    const subtitle = formatTermini(location.termini);
+    const subtitle = formatTermini(location.termini) || undefined;
     return (
       <ListRow
         key={key}
         leading={line && <LineBadge line={line} />}
         title={title}
         subtitle={subtitle}
-        accessibilityLabel={`${title}, ${subtitle}`}
+        accessibilityLabel={[title, subtitle].filter(Boolean).join(', ')}
         onPress={onPress}
       />
     );

@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_QUERY_LENGTH, useLocations } from '@/api/locations';
 import type { Location } from '@/api/locations';
+import { FavoriteShortcuts } from '@/components/favorites/favorite-shortcuts';
 import { usePosition } from '@/hooks/use-position';
 import { SearchField } from '@/ui/search-field';
 import { Section } from '@/ui/section-header';
@@ -47,6 +48,11 @@ export function LocationSearch({
   const { recentLocations, addRecentLocation, clearRecentLocations } = useRecentLocations();
   const visibleRecents = recentLocations.filter(({ kind }) => kinds.includes(kind));
 
+  function selectFavorite(location: Location): void {
+    Keyboard.dismiss();
+    onSelect(location);
+  }
+
   function selectLocation(location: Location): void {
     Keyboard.dismiss();
     addRecentLocation(location);
@@ -74,6 +80,11 @@ export function LocationSearch({
         ) : (
           <>
             {shortcuts}
+            <FavoriteShortcuts
+              kinds={kinds}
+              onSelect={selectFavorite}
+              renderAction={renderAction}
+            />
             {visibleRecents.length > 0 && (
               <Section
                 title={t('recent')}

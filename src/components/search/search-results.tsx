@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { Location } from '@/api/locations';
 import { QueryView } from '@/components/common/query-view';
+import { moveToFront } from '@/lib/move-to-front';
+import { useFavorites } from '@/stores/favorites-store';
 import { EmptyState } from '@/ui/empty-state';
 import { Section } from '@/ui/section-header';
 import { SkeletonList } from '@/ui/skeleton';
@@ -19,6 +21,8 @@ interface SearchResultsProps extends Omit<LocationListProps, 'locations'> {
 
 export function SearchResults({ query, text, ...listProps }: SearchResultsProps): ReactElement {
   const t = useSearchStrings();
+  const { lineIds, stops } = useFavorites();
+  const favoriteIds = [...lineIds, ...stops.map(({ id }) => id)];
   const skeleton = <SkeletonList label={t('loading')} rowCount={4} hasTrailing={false} />;
 
   function renderNoMatch(): ReactElement {
@@ -38,7 +42,11 @@ export function SearchResults({ query, text, ...listProps }: SearchResultsProps)
     );
   }
 
-  function renderSections(locations: Location[]): ReactElement {
+  function renderSections(matches: Location[]): ReactElement {
+    const locations = moveToFront(
+      matches,
+      (match) => match.kind !== 'address' && favoriteIds.includes(match.id),
+    );
     // The kind of the best match comes first.
     const kinds = [...new Set(locations.map(({ kind }) => kind))];
     return (

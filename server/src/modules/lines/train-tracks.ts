@@ -1,12 +1,15 @@
 import { computeDistanceM } from '../../common/geo.js';
 import { listPatternStationIndexes } from '../timetables/timetable-queries.js';
-import type { Line, TimetableData } from '../timetables/timetable.js';
+import type { Line, Station, TimetableData } from '../timetables/timetable.js';
 import { buildTrackGraph, findTrackPath, listHops, type Neighbors } from './track-graph.js';
 
 /** A shorter hop stays straight: another line's stations would only bend it off its own track. */
 const MIN_EXPRESS_HOP_LENGTH_M = 10_000;
 /** Termini this close share their approach tracks, as Bercy and Gare de Lyon do. */
 const MAX_SHARED_TRACK_DISTANCE_M = 1_000;
+/** A hop this long is assumed to join another line's track on its way. */
+const MIN_JOINING_HOP_LENGTH_M = 35_000;
+const MAX_JUNCTION_STRETCH = 1.1;
 
 export function isTrainLine({ mode }: Line): boolean {
   return mode === 'rer' || mode === 'transilien';
@@ -25,7 +28,31 @@ export function buildTrainTracks(timetable: TimetableData): Neighbors {
       .filter((to) => computeDistanceM(stations[from], stations[to]) <= MAX_SHARED_TRACK_DISTANCE_M)
       .map((to) => [from, to]),
   );
-  return buildTrackGraph([...sequences, ...nearbyPairs], stations);
+  const junctionPairs = sequences
+    .flatMap(listHops)
+    .flatMap(([from, to]) => findJunctionPair(stations, stationIndexes, from, to));
+  return buildTrackGraph([...sequences, ...nearbyPairs, ...junctionPairs], stations);
+}
+
+/** Links the start of a very long hop to the nearest station that lies on its way, if any. */
+function findJunctionPair(
+  stations: Station[],
+  stationIndexes: number[],
+  from: number,
+  to: number,
+): number[][] {
+  const getDistanceM = (first: number, second: number): number =>
+    computeDistanceM(stations[first], stations[second]);
+  const lengthM = getDistanceM(from, to);
+  if (lengthM < MIN_JOINING_HOP_LENGTH_M) return [];
+  return stationIndexes
+    .filter((via) => getDistanceM(via, to) < lengthM - MAX_SHARED_TRACK_DISTANCE_M)
+    .filter(
+      (via) => getDistanceM(from, via) + getDistanceM(via, to) <= lengthM * MAX_JUNCTION_STRETCH,
+    )
+    .sort((first, second) => getDistanceM(from, first) - getDistanceM(from, second))
+    .slice(0, 1)
+    .map((via) => [from, via]);
 }
 
 /** Inserts in each long hop of `chain` the stations that its trains pass without stopping. */

@@ -1,0 +1,1 @@
+export { PickFavoriteScreen as default } from '@/components/favorites/pick-favorite-screen';
