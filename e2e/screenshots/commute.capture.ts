@@ -30,18 +30,18 @@ test('commute', async ({ api, openRider }) => {
   await waitUntilSaved(rider, ['main-stops', 'journeys', 'departures', 'line-statuses']);
 
   await rider.goto('/traffic');
-  await expect(page.getByText('Très perturbé').first()).toBeVisible();
+  await expect(page.getByLabel(/^Métro A, Très perturbé/)).toBeVisible();
   await rider.capture('traffic');
   await page.getByRole('searchbox').fill('Z');
   await rider.capture('traffic-no-match');
   await rider.goto('/lines/lyon-metro-a');
-  await expect(page.getByText('Très perturbé')).toBeVisible();
+  await expect(page.getByText('Très perturbé').last()).toBeVisible();
   await rider.capture('line-status');
   await rider.goto('/favorites');
-  await expect(page.getByText('Charpennes')).toBeVisible();
+  await expect(page.getByLabel('Travail, Charpennes')).toBeVisible();
   await rider.capture('favorites');
   await rider.goto('/search');
-  await expect(page.getByText('Domicile')).toBeVisible();
+  await expect(page.getByLabel('Domicile, Bellecour')).toBeVisible();
   await rider.capture('search-favorites');
 
   await restartWithoutNetwork(rider);
