@@ -63,6 +63,28 @@ test('a report made offline survives a restart and is sent once', async ({ api, 
   expect(items.filter(({ lat }) => lat === CHARPENNES.lat)).toHaveLength(1);
 });
 
+test('a draft survives a sign-in after the session has ended', async ({ api, openRider }) => {
+  const email = createEmail();
+  const rider = await openRider({ position: BELLECOUR, email });
+  const { page } = rider;
+  const sheet = await openReportSheet(page);
+  await sheet.getByRole('radio', { name: 'Objet perdu' }).click();
+  await sheet.getByRole('textbox').fill('Parapluie jaune');
+  await rider.api.post('/auth/logout');
+
+  await sheet.getByRole('button', { name: 'Envoyer' }).click();
+  await page.getByRole('textbox', { name: 'Adresse e-mail' }).fill(email);
+  await page.getByRole('button', { name: 'Recevoir un code' }).click();
+  const codeField = page.getByRole('textbox', { name: 'Code à 6 chiffres' });
+  await codeField.waitFor({ state: 'attached' });
+  const { items } = await api.get<{ items: { to: string; text: string }[] }>('/dev/mail');
+  await codeField.fill(items.find(({ to }) => to === email)?.text.match(/\d{6}/)?.[0] ?? '');
+
+  await expect(sheet.getByRole('textbox')).toHaveValue('Parapluie jaune');
+  await sheet.getByRole('button', { name: 'Envoyer' }).click();
+  await expect(page.getByText('Signalement envoyé')).toBeVisible();
+});
+
 test('a rider confirms a report instead of repeating it', async ({ api, openRider }) => {
   const onLineB = { ...GERLAND, type: 'works' as const, lineIds: ['lyon-metro-b'], stopId: null };
   await createReport(api, onLineB);

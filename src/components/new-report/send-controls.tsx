@@ -1,6 +1,7 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 
+import { hasErrorCode } from '@/api/api-error';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormatters } from '@/hooks/use-formatters';
 import { Banner } from '@/ui/banner';
@@ -30,6 +31,10 @@ export function SendControls({
   const { formatDuration } = useFormatters();
   const isWaiting = remainingWaitS !== null && remainingWaitS > 0;
 
+  // A 401 opens Sign-in, and its message would be out of date when the rider comes back.
+  const isRefused =
+    error !== null && remainingWaitS === null && !hasErrorCode(error, 'UNAUTHENTICATED');
+
   function formatWait(waitS: number): string {
     if (waitS >= secondsInHour) {
       return formatDuration(Math.ceil(waitS / secondsInMinute));
@@ -42,9 +47,7 @@ export function SendControls({
   return (
     <>
       {isWaiting && <Banner tone="warning" icon="timer-sand" message={getErrorMessage(error)} />}
-      {error !== null && remainingWaitS === null && (
-        <Banner tone="danger" message={getErrorMessage(error)} />
-      )}
+      {isRefused && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button
         label={isWaiting ? t('sendIn', { wait: formatWait(remainingWaitS) }) : sendLabel}
         icon="send"
