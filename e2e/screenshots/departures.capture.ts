@@ -52,6 +52,13 @@ test('nearby and departure', async ({ api, openRider }) => {
   await expect(getRows(page).first()).toBeVisible();
   await rider.capture('nearby');
 
+  await getRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(page.getByText(/^Ce sont tous les départs/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await rider.capture('nearby-last-page');
+
   await rider.api.post('/alerts', {
     networkId: 'ile-de-france',
     departureKey: delayed,
