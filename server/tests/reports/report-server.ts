@@ -7,7 +7,7 @@ export const LINE_A = 'lyon-metro-a';
 export const LINE_D = 'lyon-metro-d';
 export const BELLECOUR = 'lyon-bellecour';
 
-export const LYON_FEED = {
+const LYON_FEED = {
   stops: { Bellecour: [45.7578, 4.832], Foch: [45.7688, 4.8442], Guillotière: [45.7553, 4.8426] },
   lines: [
     { shortName: 'A', mode: 'metro', trips: ['Bellecour 08:02, Foch 08:06'] },
