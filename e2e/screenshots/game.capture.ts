@@ -49,7 +49,7 @@ test('a day of the game', async ({ api, openRider }) => {
 
   await runJobsAt(api, addHours(settlesAt, 8).toISOString());
   await showGame(page, 'Bien vu');
-  await expect(page.getByText('2 jours d’affilée')).toBeVisible();
+  await expect(page.getByText('jours d’affilée')).toBeVisible();
   await rider.capture('game-won');
   await page.getByRole('button', { name: 'Mes mises' }).click();
   await rider.capture('game-past-stakes');

@@ -27,7 +27,7 @@ export function BadgeDialog({ badge, onClose }: BadgeDialogProps): ReactElement 
   return (
     <Dialog isVisible label={t(`name.${code}`)} onClose={onClose}>
       <View style={styles.content}>
-        <View>
+        <View style={styles.picture}>
           {earnedAt !== null && <Confetti radius={84} />}
           <AchievementBadge code={code} isEarned={earnedAt !== null} size={128} />
         </View>
@@ -50,5 +50,6 @@ export function BadgeDialog({ badge, onClose }: BadgeDialogProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
+  content: { alignItems: 'center', gap: spacing.sm },
+  picture: { marginVertical: spacing.lg },
 });

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     columnGap: 0,
     rowGap: spacing.lg,
   },
-  tile: { width: '33%', alignItems: 'center', gap: spacing.xs },
+  tile: { width: '33%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
   progress: { width: 56, marginTop: 'auto' },
 });

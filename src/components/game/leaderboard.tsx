@@ -30,8 +30,9 @@ function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactElement {
         </>
       }
       title={entry.name}
+      titleLineCount={1}
       subtitle={entry.ownerLabel}
-      trailing={<CrownCount crowns={entry.crowns} />}
+      trailing={<CrownCount crowns={entry.crowns} variant="label" />}
       hasChevron={false}
       onPress={entry.onPress}
       accessibilityLabel={entry.accessibilityLabel}

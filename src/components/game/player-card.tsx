@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAchievements } from '@/api/badges';
 import { useMe } from '@/api/me';
@@ -19,8 +19,13 @@ import { colors, spacing } from '@/ui/tokens';
 import { useGameStrings } from './game.i18n';
 import { useGameLabels } from './use-game-labels';
 
-const MASCOT_SIZE = 76;
 const CURRENCY_SIZE = 26;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** A narrow window needs the room to keep both balances on one row. */
+function useMascotSize(): number {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 52 : 76;
+}
 
 interface BalanceProps {
   drawing: ReactNode;
@@ -48,6 +53,7 @@ function Balance({ drawing, value, unit, label }: BalanceProps): ReactElement {
 
 function SignedInCard({ user }: { user: User }): ReactElement {
   const t = useGameStrings();
+  const mascotSize = useMascotSize();
   const { formatFleez, formatCrowns } = useGameLabels();
   const streakDayCount = useAchievements().data?.streakDayCount ?? 0;
   return (
@@ -55,7 +61,7 @@ function SignedInCard({ user }: { user: User }): ReactElement {
       <Mascot
         id={user.mascotId}
         mood={user.fleezBalance > 0 ? 'happy' : 'sleepy'}
-        size={MASCOT_SIZE}
+        size={mascotSize}
       />
       <View style={styles.texts}>
         <View style={styles.identity}>
@@ -85,10 +91,11 @@ function SignedInCard({ user }: { user: User }): ReactElement {
 
 function SignedOutCard(): ReactElement {
   const t = useGameStrings();
+  const mascotSize = useMascotSize();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Mascot id="pigeon" mood="celebrating" size={MASCOT_SIZE} />
+        <Mascot id="pigeon" mood="celebrating" size={mascotSize} />
         <View style={styles.texts}>
           <Text variant="title">{t('pitchTitle')}</Text>
           <Text color="textSecondary">{t('pitch')}</Text>
@@ -106,11 +113,11 @@ export function PlayerCard(): ReactElement | undefined {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, backgroundColor: colors.mapLand },
+  card: { padding: spacing.md, backgroundColor: colors.mapLand },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  balances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  balances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   unit: { marginLeft: CURRENCY_SIZE + spacing.xs },
 });

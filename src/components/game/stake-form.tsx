@@ -26,7 +26,7 @@ const DEFAULT_AMOUNT_FLEEZ = 100;
 const STEP_FLEEZ = 10;
 const PRESET_AMOUNTS_FLEEZ = [10, 50, 100, 250];
 /** Under this window height, divided by the font scale, the presets would hide the candidates. */
-const MIN_HEIGHT_FOR_PRESETS = 640;
+const MIN_HEIGHT_FOR_PRESETS = 700;
 
 interface StakeFormProps {
   prediction: Prediction;

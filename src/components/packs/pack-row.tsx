@@ -17,10 +17,11 @@ export function PackRow({ pack, note }: { pack: PackSummary; note?: string }): R
   ];
   return (
     <ListRow
-      leading={<PackEmblem name={name} size={44} />}
+      leading={<PackEmblem name={name} size={40} />}
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<CrownCount crowns={crownsMonth} />}
+      trailing={<CrownCount crowns={crownsMonth} variant="label" />}
+      hasChevron={false}
       onPress={() => router.push(`/packs/${id}`)}
     />
   );

@@ -13,5 +13,3 @@ export const packs = mysqlTable(
   },
   (table) => [index('packs_crowns_month').on(table.crownsMonth)],
 );
-
-export type PackRow = typeof packs.$inferSelect;
