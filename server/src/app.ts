@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import { requestId } from 'hono/request-id';
 import { timeout } from 'hono/timeout';
 
 import { ApiError } from './common/api-error.js';
+import { compressJson } from './common/compression.js';
 import { handleError } from './common/error-handler.js';
 import { applyRequestLimits } from './common/request-limits.js';
 import { logRequest } from './common/request-log.js';
@@ -19,7 +19,7 @@ export function createApp(context: AppContext): Hono<AppEnv> {
     c.header('Cache-Control', 'no-store');
     await next();
   });
-  app.use(requestId(), logRequest, compress(), timeout(context.config.REQUEST_TIMEOUT_MS));
+  app.use(requestId(), logRequest, compressJson, timeout(context.config.REQUEST_TIMEOUT_MS));
   applyRequestLimits(app);
   app.route('/', apiRoutes);
   app.notFound((c) => handleError(new ApiError('NOT_FOUND', 'No route matches the path'), c));

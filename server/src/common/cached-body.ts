@@ -1,12 +1,7 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-
 import type { Context } from 'hono';
-import { accepts } from 'hono/accepts';
 
+import { compressWithGzip, isGzipAccepted } from './compression.js';
 import { computeSha256 } from './hash.js';
-
-const compressWithGzip = promisify(gzip);
 
 /** A JSON response that is serialized, hashed and compressed once and sent many times. */
 export class CachedBody {
@@ -25,8 +20,7 @@ export class CachedBody {
       return c.body(null, 304, headers);
     }
     const jsonHeaders = { ...headers, 'Content-Type': 'application/json' };
-    const encoding = accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: '' });
-    if (encoding !== 'gzip') {
+    if (!isGzipAccepted(c)) {
       return c.body(this.bytes, 200, jsonHeaders);
     }
     this.gzipBytes ??= compressWithGzip(this.bytes);

@@ -38,6 +38,15 @@ it('logs one line per request, with its id and route pattern', async () => {
   ]);
 });
 
+it.each([
+  ['a small response', '/health', 'gzip'],
+  ['a response to a client that does not accept gzip', '/networks', 'identity'],
+])('does not compress %s', async (_, path, encoding) => {
+  const { status, headers } = await server.api.get(path, { 'Accept-Encoding': encoding });
+
+  expect([status, headers.get('Content-Encoding')]).toEqual([200, null]);
+});
+
 it('compresses a large response', async () => {
   const { headers } = await server.api.get('/networks', { 'Accept-Encoding': 'gzip' });
 
