@@ -53,6 +53,20 @@ describe.each(['drop', 'stall'])('when the connections to MySQL %s', (mode) => {
     expect(responses.map((response) => response.status)).toEqual([503, 503, 503, 503, 503, 503]);
   });
 
+  it.each([
+    '/journeys?network=lyon&from=lyon-bellecour&to=lyon-foch',
+    '/departures?network=lyon&stopId=lyon-bellecour',
+    '/locations?network=lyon&q=foch',
+    '/lines?network=lyon',
+  ])('answers %s from memory', async (path) => {
+    const healthyResponse = await instance.api.get(path);
+    proxy.setMode(mode);
+
+    const { status, body } = await instance.api.get(path);
+
+    expect({ status, body }).toEqual({ status: 200, body: healthyResponse.body });
+  });
+
   it('stays alive', async () => {
     proxy.setMode(mode);
 

@@ -15,7 +15,7 @@ export async function searchJourneys(
 ): Promise<JourneyList> {
   const snapshot = getDepartureSnapshot(context, query.network);
   const search = await prepareSearch(snapshot, query);
-  const activeReports = await context.liveReports.listActive(query.network);
+  const activeReports = await context.liveReports.listLastKnownActive(query.network);
   const reports = activeReports.map(({ report }) => report);
   return { items: await listOptions(search, reports), ...toDepartureStatus(snapshot) };
 }

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Clock } from '../../common/clock.js';
@@ -6,6 +8,8 @@ import { reports, reportVersions } from '../../db/schema/reports.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { type ActiveReport, NetworkReports } from './network-reports.js';
 import { selectReports } from './report-queries.js';
+
+const OPTIONAL_REFRESH_TIMEOUT_MS = 250;
 
 /** This instance's copy of the unexpired reports, kept current by reading the changed rows. */
 export class LiveReportStore {
@@ -42,6 +46,12 @@ export class LiveReportStore {
 
   async listActive(networkId: NetworkId): Promise<ActiveReport[]> {
     await this.refresh();
+    return this.getNetworkReports(networkId).listActive();
+  }
+
+  /** Like `listActive`, but answers from the last refresh when MySQL fails or is slow. */
+  async listLastKnownActive(networkId: NetworkId): Promise<ActiveReport[]> {
+    await Promise.race([Promise.allSettled([this.refresh()]), sleep(OPTIONAL_REFRESH_TIMEOUT_MS)]);
     return this.getNetworkReports(networkId).listActive();
   }
 
