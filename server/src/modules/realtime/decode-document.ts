@@ -1,3 +1,4 @@
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { matchAlert, matchTrafficMessageRecord } from '../traffic-messages/match-messages.js';
 import {
   decodeRecords,
@@ -8,7 +9,6 @@ import { decodeGtfsRealtime } from './gtfs-realtime.js';
 import { matchDepartureRecord } from './match-departure-record.js';
 import { matchTripUpdate } from './match-trip-update.js';
 import type { RealtimeStateBuilder } from './realtime-state-builder.js';
-import { forEachInTimeSlices } from './time-slicing.js';
 import type { FeedKind } from './transit-feed.js';
 
 export interface DecodedDocument {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { SeveritySchema } from '../traffic-messages/traffic-messages-schemas.js';
-import { forEachInTimeSlices } from './time-slicing.js';
 
 const FeedInstantSchema = z.iso.datetime({
   offset: true,

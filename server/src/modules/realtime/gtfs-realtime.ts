@@ -1,7 +1,7 @@
 import bindings, { type transit_realtime as GtfsRealtime } from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs/minimal.js';
 
-import { forEachInTimeSlices } from './time-slicing.js';
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 
 const { FeedEntity, FeedHeader } = bindings.transit_realtime;
 const HEADER_FIELD_NUMBER = 1;

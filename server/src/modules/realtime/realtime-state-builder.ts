@@ -1,9 +1,9 @@
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { appendToGroup } from '../timetables/collections.js';
 import type { Timetable } from '../timetables/timetable.js';
 import type { MatchedTrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';
 import type { AddedTrip, ScheduledTrip } from './dated-trip.js';
 import type { DelayRange, RealtimeState, TripState } from './realtime-state.js';
-import { forEachInTimeSlices } from './time-slicing.js';
 import { buildTripState, createTripUpdate, type TripUpdate } from './trip-state.js';
 
 type MatchedData = Omit<RealtimeState, 'departureStatus' | 'trafficMessageStatus'>;

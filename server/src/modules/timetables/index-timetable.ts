@@ -1,19 +1,27 @@
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { appendToGroup } from './collections.js';
 import { buildSpatialIndex } from './spatial-search.js';
 import type { PlatformCalls, Timetable, TimetableData } from './timetable.js';
 
-/** Builds the look-up structures, which are cheaper to rebuild than to store. */
-export function indexTimetable(data: TimetableData, version: string, importedAt: Date): Timetable {
+/**
+ * Builds the look-up structures, which are cheaper to rebuild than to store. It works in time
+ * slices, because a running server calls it after each import.
+ */
+export async function indexTimetable(
+  data: TimetableData,
+  version: string,
+  importedAt: Date,
+): Promise<Timetable> {
   return {
     ...data,
     version,
     importedAt,
-    platformCalls: indexPlatformCalls(data),
+    platformCalls: await indexPlatformCalls(data),
     stationIndexById: indexByEntityId(data.stations),
     lineIndexById: indexByEntityId(data.lines),
-    tripIndexesByGtfsId: indexByGtfsId(data.trips.gtfsIds, (gtfsId) => [gtfsId]),
-    lineIndexesByGtfsId: indexByGtfsId(data.lines, (line) => line.gtfsRouteIds),
-    platformIndexesByGtfsId: indexByGtfsId(data.platforms, (platform) => [
+    tripIndexesByGtfsId: await indexByGtfsId(data.trips.gtfsIds, (gtfsId) => [gtfsId]),
+    lineIndexesByGtfsId: await indexByGtfsId(data.lines, (line) => line.gtfsRouteIds),
+    platformIndexesByGtfsId: await indexByGtfsId(data.platforms, (platform) => [
       platform.gtfsId,
       ...data.stations[platform.stationIndex].gtfsIds,
     ]),
@@ -30,33 +38,36 @@ function indexByEntityId(entities: { id: string; formerIds: string[] }[]): Map<s
   return indexById;
 }
 
-function indexByGtfsId<Item>(
+async function indexByGtfsId<Item>(
   items: Item[],
   getGtfsIds: (item: Item) => string[],
-): Map<string, number[]> {
+): Promise<Map<string, number[]>> {
   const indexesByGtfsId = new Map<string, number[]>();
-  items.forEach((item, index) => {
+  await forEachInTimeSlices(items.entries(), ([index, item]) => {
     for (const gtfsId of getGtfsIds(item)) appendToGroup(indexesByGtfsId, gtfsId, index);
   });
   return indexesByGtfsId;
 }
 
-function indexPlatformCalls({ platforms, patterns }: TimetableData): PlatformCalls {
+async function indexPlatformCalls({ platforms, patterns }: TimetableData): Promise<PlatformCalls> {
   const callsByPlatform = platforms.map((): { patternIndex: number; position: number }[] => []);
-  patterns.forEach((pattern, patternIndex) => {
+  await forEachInTimeSlices(patterns.entries(), ([patternIndex, pattern]) => {
     pattern.platformIndexes.forEach((platformIndex, position) => {
       callsByPlatform[platformIndex].push({ patternIndex, position });
     });
   });
 
+  const callCount = patterns.reduce((total, pattern) => total + pattern.platformIndexes.length, 0);
   const offsets = new Int32Array(platforms.length + 1);
-  callsByPlatform.forEach((calls, platformIndex) => {
-    offsets[platformIndex + 1] = offsets[platformIndex] + calls.length;
+  const patternIndexes = new Int32Array(callCount);
+  const positions = new Int32Array(callCount);
+  await forEachInTimeSlices(callsByPlatform.entries(), ([platformIndex, calls]) => {
+    const offset = offsets[platformIndex];
+    offsets[platformIndex + 1] = offset + calls.length;
+    calls.forEach(({ patternIndex, position }, callIndex) => {
+      patternIndexes[offset + callIndex] = patternIndex;
+      positions[offset + callIndex] = position;
+    });
   });
-  const calls = callsByPlatform.flat();
-  return {
-    offsets,
-    patternIndexes: Int32Array.from(calls, (call) => call.patternIndex),
-    positions: Int32Array.from(calls, (call) => call.position),
-  };
+  return { offsets, patternIndexes, positions };
 }

@@ -50,7 +50,7 @@ export class TimetableStore {
       const stored = await loadTimetable(this.db, networkId);
       if (!stored) continue;
       const { data, version, importedAt } = stored;
-      this.timetables.set(networkId, indexTimetable(data, version, importedAt));
+      this.timetables.set(networkId, await indexTimetable(data, version, importedAt));
     }
   }
 }
