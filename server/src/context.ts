@@ -48,7 +48,7 @@ export function createCoreContext(dependencies: CoreDependencies): CoreContext {
   return {
     ...dependencies,
     db,
-    standings: new StandingsCache(db),
+    standings: new StandingsCache(db, dependencies.clock),
     addresses: new AddressStore(db),
     timetables,
     realtime: new RealtimeStore(db, timetables),

@@ -7,6 +7,7 @@ import {
   getGame,
   getLineId,
   settleAt,
+  storeReport,
   storeReports,
   useGameServer,
 } from '../support/game.js';
@@ -96,6 +97,24 @@ describe('GET /game', () => {
     const { todayPrediction } = await getGame(server.api);
     expect(formatScores(todayPrediction.candidates)).toBe('D 2, B 1, A 0, C 0, E 0');
   });
+
+  it.each([
+    [9, '13:00', 'B 1000, A 0, C 0, D 0, E 0'],
+    [10, '14:00', 'B 1000, D 1, A 0, C 0, E 0'],
+  ])(
+    'on a day of 1,000 points, has %i s after %s the standings %s',
+    async (seconds, time, expected) => {
+      server.clock.setNow(`2027-01-12T${time}+01:00`);
+      await storeReport(server, ['B'], { thankedAt: Array(999).fill(server.clock.getNow()) });
+      await getGame(server.api);
+      await storeReports(server, 'D');
+
+      server.clock.advance({ seconds });
+
+      const { todayPrediction } = await getGame(server.api);
+      expect(formatScores(todayPrediction.candidates)).toBe(expected);
+    },
+  );
 
   it("shows yesterday's result with the user's stake", async () => {
     const user = await createStaker(server, 'A', 100);
