@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createStatusLookup, STATUS_LEVELS, useLineStatuses } from '@/api/line-statuses';
 import type { StatusLevel } from '@/api/line-statuses';
@@ -18,6 +18,8 @@ import { Touchable } from '@/ui/touchable';
 import { useFavoriteStrings } from './favorites.i18n';
 
 const MAX_BADGE_COUNT = 3;
+// On a shorter screen the groups share a row, and only the worst one is named.
+const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 interface StatusGroup {
   /** Null while the statuses are unknown. */
@@ -32,6 +34,7 @@ export function FavoriteStatuses({ lines }: { lines: Line[] }): ReactElement {
   const tCommon = useCommonStrings();
   const { formatLineName } = useLineLabels();
   const query = useLineStatuses();
+  const isCompact = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
   const age = useDataAge(query);
   const unknownLabel = query.errorUpdateCount > 0 ? t('unavailable') : tCommon('loading');
 
@@ -53,13 +56,13 @@ export function FavoriteStatuses({ lines }: { lines: Line[] }): ReactElement {
       aria-label={[t('myLines'), ...groupLabels, updated].filter(Boolean).join('. ')}
       feedback="highlight"
       onPress={() => router.push('/traffic')}
-      style={styles.statuses}
+      style={[styles.statuses, isCompact && styles.compact]}
     >
-      {groups.map((group) => (
+      {groups.map((group, index) => (
         <View key={group.level} style={styles.group}>
           <LineBadgeList lines={group.lines} maxCount={MAX_BADGE_COUNT} />
           {group.level ? (
-            <StatusLabel level={group.level} />
+            <StatusLabel level={group.level} isIconOnly={isCompact && index > 0} />
           ) : (
             <Text color="textMuted">{unknownLabel}</Text>
           )}
@@ -81,5 +84,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  compact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+  },
+  group: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
 });

@@ -33,13 +33,14 @@ function MapWithControls({ network }: { network: Network }): ReactElement {
   const camera = useMapCamera(network);
   const requireSignIn = useRequireSignIn();
   const [bottomBarHeight, setBottomBarHeight] = useState(DEFAULT_BOTTOM_BAR_HEIGHT);
+  const [cardHeight, setCardHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
       <NetworkMap
         camera={camera}
         topInset={insets.top + TOP_CONTROLS_HEIGHT}
-        bottomInset={bottomBarHeight}
+        bottomInset={bottomBarHeight + cardHeight}
       />
       <View style={[styles.top, { paddingTop: insets.top + spacing.md }]}>
         <View style={styles.searchRow}>
@@ -50,7 +51,12 @@ function MapWithControls({ network }: { network: Network }): ReactElement {
         <MapNotices network={network} />
       </View>
       <View style={styles.cardRow}>
-        <CommuteCard />
+        <View
+          style={styles.card}
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+        >
+          <CommuteCard />
+        </View>
         <View style={styles.sideButtons}>
           <StatusLayerToggle />
           <RecenterButton network={network} onRecenter={camera.recenter} />
@@ -98,7 +104,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  sideButtons: { marginLeft: 'auto', gap: spacing.sm },
+  card: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  sideButtons: { gap: spacing.sm },
   bottomBar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -21,7 +21,12 @@ export function useStatusDetail(): (status: LineStatus) => string {
       .join(' · ');
 }
 
-export function StatusLabel({ level }: { level: StatusLevel }): ReactElement {
+interface StatusLabelProps {
+  level: StatusLevel;
+  isIconOnly?: boolean;
+}
+
+export function StatusLabel({ level, isIconOnly = false }: StatusLabelProps): ReactElement {
   const t = useTrafficStrings();
   const { tone, icon } = STATUS_STYLES[level];
   const color = toneColors[tone].foreground;
@@ -29,9 +34,11 @@ export function StatusLabel({ level }: { level: StatusLevel }): ReactElement {
   return (
     <View style={styles.label}>
       {isDisrupted && <Icon name={icon} size={16} color={color} />}
-      <Text variant={isDisrupted ? 'label' : 'body'} style={[styles.text, { color }]}>
-        {t(`status.${level}`)}
-      </Text>
+      {!isIconOnly && (
+        <Text variant={isDisrupted ? 'label' : 'body'} style={[styles.text, { color }]}>
+          {t(`status.${level}`)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -20,7 +20,7 @@ export const STATUS_STYLES: Record<StatusLevel, StatusStyle> = {
     tone: 'danger',
     icon: 'alert-octagon',
     strokeColor: '#ff4d4d',
-    strokeRatio: 1.9,
+    strokeRatio: 1.6,
     zIndex: 3,
   },
   disrupted: { tone: 'warning', icon: 'alert', strokeColor: '#e0a93b', strokeRatio: 1, zIndex: 2 },
