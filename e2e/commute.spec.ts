@@ -130,5 +130,5 @@ test('a cold start with no network, further along the line, keeps the commute', 
   await rider.goto('/stops/lyon-bellecour');
 
   await expect(page.getByRole('button', { name: /^Métro A vers/ }).first()).toBeVisible();
-  await expect(page.getByText(/^Hors ligne/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/^Hors ligne/)).toBeVisible();
 });

@@ -30,6 +30,12 @@ export interface JourneyRequest {
   excludedLineIds?: string[];
 }
 
+interface JourneysOptions {
+  isVisible?: boolean;
+  /** Keeps the result with no session, for a journey that the device's favourites already hold. */
+  isPublic?: boolean;
+}
+
 /** Rounds to about 1 m. */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)},${lng.toFixed(5)}`;
@@ -46,7 +52,7 @@ function resolveEndpoint(endpoint: string): string {
  */
 export function useJourneys(
   request: JourneyRequest,
-  { isVisible = true }: { isVisible?: boolean } = {},
+  { isVisible = true, isPublic = false }: JourneysOptions = {},
 ): JourneysQuery {
   const network = useNetworkId();
   const hasPosition = usePositionStore((state) => state.position !== null);
@@ -67,7 +73,7 @@ export function useJourneys(
     refetchInterval: REFRESH_INTERVAL_MS,
     subscribed: isVisible,
     gcTime: GC_TIME_MS,
-    meta: { persist: !departAt && !arriveBy && !excludedLineIds, isPublic: true },
+    meta: { persist: !departAt && !arriveBy && !excludedLineIds, isPublic },
   });
 }
 

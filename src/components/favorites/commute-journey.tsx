@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ export function CommuteJourney(addresses: Record<AddressRole, SavedAddress>): Re
   const destination = addresses[destinationRole];
 
   const request = { from: formatCoordinates(origin), to: formatCoordinates(destination) };
-  const query = useJourneys(request);
+  const query = useJourneys(request, { isVisible: useIsFocused(), isPublic: true });
   const age = useDataAge(query);
   // A walk can start at any time, whatever its `departureAt`.
   const journey = query.data?.items.find(

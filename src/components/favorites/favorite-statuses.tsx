@@ -18,7 +18,8 @@ import { Touchable } from '@/ui/touchable';
 import { useFavoriteStrings } from './favorites.i18n';
 
 const MAX_BADGE_COUNT = 3;
-// On a shorter screen the groups share a row, and only the worst one is named.
+// On a shorter screen the groups share a row, only the worst is named, and `no_reports` lines give
+// way to disrupted ones.
 const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 interface StatusGroup {
@@ -49,6 +50,9 @@ export function FavoriteStatuses({ lines }: { lines: Line[] }): ReactElement {
     const status = group.level ? tTraffic(`status.${group.level}`) : unknownLabel;
     return [...group.lines.map(formatLineName), status].join(', ');
   });
+  const visibleGroups = groups.filter(
+    ({ level }, index) => !isCompact || index === 0 || level !== 'no_reports',
+  );
   const updated = age && t('updated', { age });
 
   return (
@@ -58,7 +62,7 @@ export function FavoriteStatuses({ lines }: { lines: Line[] }): ReactElement {
       onPress={() => router.push('/traffic')}
       style={[styles.statuses, isCompact && styles.compact]}
     >
-      {groups.map((group, index) => (
+      {visibleGroups.map((group, index) => (
         <View key={group.level} style={styles.group}>
           <LineBadgeList lines={group.lines} maxCount={MAX_BADGE_COUNT} />
           {group.level ? (
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-start',
     alignContent: 'center',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
   group: {

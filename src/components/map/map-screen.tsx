@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCurrentNetwork, useNetworks } from '@/api/networks';
@@ -26,10 +26,12 @@ import { useMapCamera } from './use-map-camera';
 
 const TOP_CONTROLS_HEIGHT = 108;
 const DEFAULT_BOTTOM_BAR_HEIGHT = 80;
+const MIN_REGULAR_WIDTH = 360;
 
 function MapWithControls({ network }: { network: Network }): ReactElement {
   const t = useMapStrings();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const camera = useMapCamera(network);
   const requireSignIn = useRequireSignIn();
   const [bottomBarHeight, setBottomBarHeight] = useState(DEFAULT_BOTTOM_BAR_HEIGHT);
@@ -72,6 +74,7 @@ function MapWithControls({ network }: { network: Network }): ReactElement {
           icon="plus"
           iconPosition="end"
           size="large"
+          style={isNarrow && styles.narrowButton}
           onPress={() => requireSignIn(() => router.push('/sheets/new-report'))}
         />
       </View>
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
   },
   card: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   sideButtons: { gap: spacing.sm },
+  narrowButton: { paddingHorizontal: spacing.md },
   bottomBar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

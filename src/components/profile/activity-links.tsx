@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useActiveAlertCount } from '@/api/alerts';
 import { useInboxSummary } from '@/api/inbox';
 import type { User } from '@/api/schemas';
+import { FavoritesLink } from '@/components/favorites/favorites-link';
 import { useInboxStrings } from '@/components/inbox/inbox.i18n';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { Tag } from '@/ui/tag';
@@ -36,6 +37,7 @@ export function ActivityLinks({ user }: { user: User }): ReactElement {
         value={alertCount > 0 ? t('activeAlertCount', { count: alertCount }) : undefined}
         onPress={() => router.push('/alerts')}
       />
+      <FavoritesLink />
       {user.role === 'moderator' && (
         <ListRow
           icon="shield-check-outline"

@@ -8,6 +8,7 @@ import type { User } from '@/api/schemas';
 import { BadgeGrid } from '@/components/badges/badge-grid';
 import { ContributionRecord } from '@/components/badges/contribution-record';
 import { QueryView } from '@/components/common/query-view';
+import { FavoritesLink } from '@/components/favorites/favorites-link';
 import { useSignInStrings } from '@/components/sign-in/sign-in.i18n';
 import { useSession } from '@/stores/session-store';
 import { Banner } from '@/ui/banner';
@@ -90,7 +91,12 @@ export function ProfileScreen(): ReactElement {
       {isSignedIn ? (
         <QueryView query={query}>{(user) => <ProfileContent user={user} />}</QueryView>
       ) : (
-        <SignInInvitation actionLabel={tSignIn('signIn')} />
+        <>
+          <SignInInvitation actionLabel={tSignIn('signIn')} />
+          <ListGroup>
+            <FavoritesLink />
+          </ListGroup>
+        </>
       )}
     </TabPage>
   );
