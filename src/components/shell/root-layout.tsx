@@ -1,5 +1,5 @@
 import { DarkTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
-import type { NativeStackNavigationOptions, Theme } from 'expo-router';
+import type { Theme } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -10,19 +10,11 @@ import { ToastHost } from '@/ui/toast-host';
 import { colors } from '@/ui/tokens';
 
 import { BackgroundWatchers } from './background-watchers';
+import { getScreenOptions } from './screen-options';
 
 const THEME: Theme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background, card: colors.surface },
-};
-
-const PAGE_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
-
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
-  presentation: 'transparentModal',
-  animation: 'none',
-  contentStyle: { backgroundColor: 'transparent' },
 };
 
 interface OnboardingGuardProps {
@@ -46,8 +38,8 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
       <Stack
-        screenOptions={({ route }) =>
-          route.name.startsWith('sheets/') ? SHEET_OPTIONS : PAGE_OPTIONS
+        screenOptions={({ route, navigation }) =>
+          getScreenOptions(route, navigation.getState().routes)
         }
         screenLayout={({ route, children }) => (
           <OnboardingGuard routeName={route.name}>{children}</OnboardingGuard>
