@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Footer } from './footer';
 import { HeaderTitle, type HeaderTitleProps } from './header-title';
 import { IconButton } from './icon-button';
+import { KeyboardPadding } from './keyboard-padding';
 import { navigateBack } from './navigate-back';
 import { colors, MAX_CONTENT_WIDTH, spacing } from './tokens';
 
@@ -74,8 +75,7 @@ function PageLayout({
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardPadding style={styles.page}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {header}
         {Boolean(banner) && (
@@ -94,7 +94,7 @@ function PageLayout({
           </Footer>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardPadding>
   );
 }
 

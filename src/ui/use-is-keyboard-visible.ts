@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribeToKeyboard(onChange: () => void): () => void {
+export function subscribeToKeyboard(onChange: () => void): () => void {
   const showSubscription = Keyboard.addListener('keyboardDidShow', onChange);
   const hideSubscription = Keyboard.addListener('keyboardDidHide', onChange);
   return () => {
