@@ -34,6 +34,8 @@ import { TextField, type TextFieldProps } from './text-field';
 import { colors, durationsMs, radii, spacing } from './tokens';
 
 const MAX_HEIGHT_RATIO = 0.9;
+// Without a direction, the sheet's pan gesture cancels a horizontal scroll view on Android.
+const PAN_THRESHOLD_RANGE: [number, number] = [-8, 8];
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
 
 // BottomSheet takes its handle and footer as component types. Passing their content through a
@@ -152,6 +154,8 @@ export function Sheet({
             windowHeight - insets.top,
           )}
           enablePanDownToClose={onCloseRequest === undefined}
+          activeOffsetY={PAN_THRESHOLD_RANGE}
+          failOffsetX={PAN_THRESHOLD_RANGE}
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
