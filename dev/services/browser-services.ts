@@ -23,6 +23,11 @@ import { createFakeBilling } from './fake-billing';
 // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A field draws its own focus border, and a phone adds no outline to it.
+const fieldStyle = document.createElement('style');
+fieldStyle.textContent = 'input, textarea { outline: none }';
+document.head.append(fieldStyle);
+
 for (const language of ['fr', 'en'] as const) {
   window.addEventListener(LANGUAGE_EVENT_PREFIX + language, () => setLanguage(language));
 }

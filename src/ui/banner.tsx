@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, radii, shadows, spacing, toneColors, type Tone } from './tokens';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -39,6 +40,7 @@ export function Banner({
   isFloating = false,
 }: BannerProps): ReactElement {
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: background }, isFloating && styles.floating]}>
       <View style={styles.icon}>

@@ -1,9 +1,14 @@
 import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { withAlpha } from './color';
 import { Icon } from './icon';
 import { Text } from './text';
 import { colors, radii, spacing, typography } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+// iOS makes the highlight translucent; Android paints the colour as given, behind light text.
+const SELECTION_COLOR = Platform.OS === 'android' ? withAlpha(colors.info, 0.35) : colors.info;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -66,6 +71,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const hasError = error !== undefined;
   const hasCounter = maxCharacterCount !== undefined;
   return (
@@ -80,7 +86,9 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.info}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.info}
+          cursorColor={colors.info}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           {...inputProps}
@@ -126,9 +134,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
-    // The frame's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 72, maxHeight: 160, textAlignVertical: 'top' },
   messages: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
