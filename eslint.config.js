@@ -15,6 +15,24 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
     .map((directory) => `./src/${directory}`),
 }));
 
+// These pass tsc, Jest and Chromium, and throw on a phone.
+const HERMES_MESSAGE = 'The runtime of a phone (Hermes) does not provide it.';
+const MISSING_GLOBALS = ['crypto', 'document', 'localStorage', 'navigator', 'window'].map(
+  (name) => ({ name, message: HERMES_MESSAGE }),
+);
+const MISSING_INTL_CLASSES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  ...MISSING_INTL_CLASSES.map((property) => ({ object: 'Intl', property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
 module.exports = defineConfig(
   globalIgnores([
     'server/',
@@ -55,6 +73,15 @@ module.exports = defineConfig(
     files: ['src/**', 'index.tsx'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
+          message: 'Code for the browser belongs in dev/.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

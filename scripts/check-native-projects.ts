@@ -10,6 +10,11 @@ import path from 'node:path';
 
 const PROJECT_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'targets'];
 
+const MAPS_KEYS = {
+  GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
+  GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
+};
+
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
@@ -41,7 +46,7 @@ function runTool(name: string, args: string[]): string {
   return execFileSync(path.join(repositoryRoot, 'node_modules/.bin', name), args, {
     cwd: projectRoot,
     encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...MAPS_KEYS, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 
@@ -121,12 +126,27 @@ function checkIosProject(): void {
   checkInfoPlist();
 }
 
+// Without its key, the map crashes on Android and is left out of the iOS build.
+function checkGoogleMaps(): void {
+  const expectedTexts = {
+    'android/app/src/main/AndroidManifest.xml': MAPS_KEYS.GOOGLE_MAPS_ANDROID_API_KEY,
+    [IOSConfig.Paths.getAppDelegateFilePath(projectRoot)]: MAPS_KEYS.GOOGLE_MAPS_IOS_API_KEY,
+    'ios/Podfile': 'react-native-maps/Google',
+  };
+  for (const [filePath, text] of Object.entries(expectedTexts)) {
+    assert.ok(readProjectFile(filePath).includes(text), `${filePath} does not contain "${text}"`);
+  }
+}
+
 async function checkNativeProjects(): Promise<void> {
   try {
     generateProjects();
     await checkAndroidProject();
     checkIosProject();
-    console.log('The module and the widget are linked, and the permissions are the expected ones.');
+    checkGoogleMaps();
+    console.log(
+      'The module, the widget and the map are linked, and the permissions are as expected.',
+    );
   } finally {
     rmSync(projectRoot, { recursive: true });
   }
