@@ -55,6 +55,7 @@ test('profile, inbox and blocks', async ({ api, openRider }) => {
   await rider.capture('inbox-empty');
 
   const report = await createReportAs(rider.api, { note: 'Rame à l’arrêt, portes ouvertes.' });
+  await rider.api.get('/me/badges');
   await rider.api.post('/me/badges/first_report/acknowledge');
   const path = `/reports/${report.id}/comments`;
   const otherRider = await api.signIn('premium@pepin.test');

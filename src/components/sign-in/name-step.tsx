@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLegalStrings } from '@/components/settings/legal.i18n';
 import { useNetworkId } from '@/stores/preferences-store';
@@ -28,7 +28,12 @@ export function NameStep({ onChangeEmail }: { onChangeEmail: () => void }): Reac
 
   function submitForm(): void {
     setHasSubmitted(true);
-    if (hasAcceptedTerms) saveName({ networkId, hasAcceptedTerms });
+    if (hasAcceptedTerms) {
+      saveName({ networkId, hasAcceptedTerms });
+    } else {
+      // The keyboard can cover the checkbox.
+      Keyboard.dismiss();
+    }
   }
 
   return (
