@@ -207,6 +207,14 @@ describe('a suspension', () => {
     expect((await postReport(users.author)).errorCode).toBe('ACCOUNT_SUSPENDED');
   });
 
+  it('refuses a new display name, which other riders would see', async () => {
+    await postAction(moderator, item, 'suspend');
+
+    const { errorCode } = await users.author.patch('/me', { displayName: 'Billets ici' });
+
+    expect(errorCode).toBe('ACCOUNT_SUSPENDED');
+  });
+
   it('ends when a moderator reinstates the author', async () => {
     await postAction(moderator, item, 'suspend');
 

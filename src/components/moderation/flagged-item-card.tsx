@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useModeratorAction } from '@/api/moderation';
 import type { FlaggedItem, ModeratorAction, QueueStatus } from '@/api/moderation';
+import { useNetworks } from '@/api/networks';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { useReportSummary } from '@/components/map/use-report-summary';
 import { OverflowMenu } from '@/components/report-detail/overflow-menu';
@@ -74,6 +75,7 @@ function ItemContent({ item }: ItemProps): ReactElement {
   const t = useModerationStrings();
   const { kind, text, report, isHidden, isAuthorSuspended, reasons } = item;
   const { label } = useReportSummary(report, useNow());
+  const network = useNetworks().data?.find(({ id }) => id === report.networkId);
   return (
     <>
       <View style={styles.quote}>
@@ -83,6 +85,7 @@ function ItemContent({ item }: ItemProps): ReactElement {
         <View style={styles.row}>
           <ReportTypeIcon type={report.type} size={20} />
           <Text variant="caption" color="textMuted" style={styles.fill}>
+            {network && `${network.name} · `}
             {label}
             {kind === 'comment' && report.note !== null && `\n${report.note}`}
           </Text>

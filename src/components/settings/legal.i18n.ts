@@ -21,13 +21,13 @@ export const useLegalStrings = createStringsHook('legal', {
     privacy: 'Confidentialité',
     'stored.title': 'Ce que nous conservons',
     'stored.body':
-      'Sans compte, le serveur ne conserve rien sur vous.\n\nAvec un compte : votre e-mail, votre pseudo, votre mascotte, votre réseau, vos sessions, vos signalements, messages, mercis et votes, les abus que vous signalez, vos blocages, vos alertes, vos notifications et votre jeu. Il n’y a ni publicité ni mesure d’audience.',
+      'Sans compte, le serveur ne conserve rien sur vous. Une demande de code laisse une empreinte de votre e-mail et de votre adresse IP pendant environ deux heures, pour limiter les abus.\n\nAvec un compte : votre e-mail, votre pseudo, votre mascotte, votre réseau, vos sessions, vos signalements, messages, mercis et votes, les abus que vous signalez, vos blocages, vos alertes, vos notifications et votre jeu. Il n’y a ni publicité ni mesure d’audience.',
     'position.title': 'Votre position',
     'position.body':
       'Elle est envoyée au serveur pour trouver les arrêts, les départs et les itinéraires proches, sans être enregistrée. Elle n’est conservée que lorsque vous faites un signalement.\n\nPendant une alerte, la localisation garde l’application active quand l’écran est verrouillé. Cette position ne quitte pas le téléphone.',
     'public.title': 'Ce que voient les autres',
     'public.body':
-      'Un signalement montre votre position exacte jusqu’à son expiration. Votre pseudo n’y figure que si vous étiez à moins de 100 m de l’arrêt.\n\nVotre pseudo et votre mascotte apparaissent sur vos messages, dans votre meute et dans les classements. Personne ne voit votre e-mail, ni qui vous bloquez, ni les abus que vous signalez.',
+      'Un signalement montre votre position exacte jusqu’à son expiration. Votre pseudo n’y figure que si vous étiez à moins de 100 m de l’arrêt.\n\nVotre pseudo et votre mascotte apparaissent sur vos messages, dans votre meute et dans les classements. Aucun voyageur ne voit votre e-mail, ni qui vous bloquez, ni les abus que vous signalez.',
     'retention.title': 'Durées de conservation',
     'retention.body':
       'La position d’un signalement est arrondie à environ 1 km, 30 jours après son expiration. Une alerte est effacée quelques heures après le départ, une notification après 90 jours, une session après 90 jours sans utilisation. Le reste est conservé tant que votre compte existe.',
@@ -69,13 +69,13 @@ export const useLegalStrings = createStringsHook('legal', {
     privacy: 'Privacy',
     'stored.title': 'What we keep',
     'stored.body':
-      'Without an account, the server keeps nothing about you.\n\nWith an account: your email, name, mascot, network and sessions, your reports, messages, thanks and votes, the abuse you flag, your blocks, alerts and notifications, and your game. There is no advertising and no analytics.',
+      'Without an account, the server keeps nothing about you. Asking for a code leaves a hash of your email and IP address for about two hours, to limit abuse.\n\nWith an account: your email, name, mascot, network and sessions, your reports, messages, thanks and votes, the abuse you flag, your blocks, alerts and notifications, and your game. There is no advertising and no analytics.',
     'position.title': 'Your position',
     'position.body':
       'It is sent to the server to find nearby stops, departures and routes, without being recorded. It is kept only when you send a report.\n\nDuring an alert, location keeps the app running while the screen is locked. That position never leaves the phone.',
     'public.title': 'What others see',
     'public.body':
-      'A report shows your exact position until it expires. It carries your name only if you were within 100 m of the stop.\n\nYour name and mascot appear on your messages, in your pack and in the leaderboards. Nobody sees your email, whom you block or what you flag.',
+      'A report shows your exact position until it expires. It carries your name only if you were within 100 m of the stop.\n\nYour name and mascot appear on your messages, in your pack and in the leaderboards. No rider sees your email, whom you block or what you flag.',
     'retention.title': 'How long we keep it',
     'retention.body':
       'A report’s position is rounded to about 1 km, 30 days after it expires. An alert is erased a few hours after the departure, a notification after 90 days, a session after 90 days without use. The rest is kept for as long as your account exists.',

@@ -86,6 +86,9 @@ export function updateUser(
     if (update.mascotId && isPremiumMascot(update.mascotId) && !user.isPremium) {
       throw new ApiError('PREMIUM_REQUIRED', `mascotId ${update.mascotId} requires premium`);
     }
+    if (update.displayName !== undefined && user.suspendedAt !== null) {
+      throw new ApiError('ACCOUNT_SUSPENDED', 'A suspended account cannot change displayName');
+    }
     const changes = {
       displayName: update.displayName ?? user.displayName,
       networkId: update.networkId ?? user.networkId,
