@@ -40,7 +40,7 @@ export const useLegalStrings = createStringsHook('legal', {
     credits: 'Sources des données',
     'timetables.title': 'Horaires et info trafic',
     'timetables.body':
-      'Ce sont les données ouvertes des autorités de transport et des exploitants de chaque réseau. Elles restent leur propriété, sous leurs licences. Ce qui porte la mention « démo » est fictif.',
+      'Données ouvertes de : Île-de-France Mobilités, TCL (Lyon), Tisséo (Toulouse), Ilévia (Lille), TBM (Bordeaux), Lignes d’Azur (Nice), TaM (Montpellier), STAR (Rennes), Astuce (Rouen) et Mistral (Toulon).\n\nElles restent leur propriété, sous leurs licences. Ce qui porte la mention « démo » est fictif.',
     'addresses.title': 'Adresses',
     'addresses.body': 'Base Adresse Nationale, sous Licence Ouverte.',
     'map.title': 'Fond de carte',
@@ -88,7 +88,7 @@ export const useLegalStrings = createStringsHook('legal', {
     credits: 'Data credits',
     'timetables.title': 'Timetables and traffic information',
     'timetables.body':
-      'These are the open data of each network’s transport authority and operators. They remain their property, under their licences. Anything marked “demo” is fictional.',
+      'Open data from Île-de-France Mobilités, TCL (Lyon), Tisséo (Toulouse), Ilévia (Lille), TBM (Bordeaux), Lignes d’Azur (Nice), TaM (Montpellier), STAR (Rennes), Astuce (Rouen) and Mistral (Toulon).\n\nThey remain their property, under their licences. Anything marked “demo” is fictional.',
     'addresses.title': 'Addresses',
     'addresses.body': 'Base Adresse Nationale, under the Licence Ouverte.',
     'map.title': 'Base map',

@@ -24,7 +24,7 @@ export interface Item {
 
 export type ItemChanges = Partial<Pick<Item, 'flagCount' | 'hiddenAt'>>;
 
-export async function getItem(executor: Executor, { kind, id }: ItemReference): Promise<Item> {
+async function getItem(executor: Executor, { kind, id }: ItemReference): Promise<Item> {
   if (kind === 'report') {
     const [report] = await executor.select().from(reports).where(eq(reports.id, id));
     assertReportExists(report, id);
@@ -39,7 +39,7 @@ export async function getItem(executor: Executor, { kind, id }: ItemReference): 
   return { reportId, commentId: id, authorId, isNamed: true, flagCount, hiddenAt };
 }
 
-export function assertNotAuthor(item: Item, userId: string): void {
+function assertNotAuthor(item: Item, userId: string): void {
   if (item.authorId === userId) {
     throw new ApiError('OWN_CONTENT', `The user wrote ${item.commentId ?? item.reportId}`);
   }
