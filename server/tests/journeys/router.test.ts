@@ -223,6 +223,23 @@ describe('real-time data', () => {
     expect(best).toBe('A West 08:04 > East 08:23');
   });
 
+  it.each([
+    ['a served stop', [], 'A Hub 08:10 > East 08:30'],
+    ['a skipped stop', [0], 'A Hub 08:10 > East 08:20'],
+  ])(
+    'keeps a predicted departure that is before the time of %s',
+    async (_, skippedPositions, expected) => {
+      const best = await formatBest(
+        { A: ['West 08:00, Hub 08:10, East 08:20'] },
+        {
+          query: { from: 'lyon-hub' },
+          updates: [{ tripId: 'A-1', delaysMin: [30, 0, 0], skippedPositions }],
+        },
+      );
+      expect(best).toBe(expected);
+    },
+  );
+
   it('drops a connection that a delay breaks', async () => {
     const best = await formatBest(
       { A: ['West 08:00, Hub 08:10'], B: ['Hub 08:12, East 08:22', 'Hub 08:30, East 08:40'] },

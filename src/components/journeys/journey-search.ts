@@ -42,7 +42,8 @@ export function parseJourneyParams(params: Partial<JourneyParams>): JourneySearc
     origin: { value: from || POSITION_ENDPOINT, name: fromName },
     destination: to ? { value: to, name: toName } : null,
     time: parseTime(params),
-    excludedLineIds: String(excluded).split(',').filter(Boolean),
+    // A link that repeats the parameter gives an array.
+    excludedLineIds: [excluded].flat().join().split(',').filter(Boolean),
   };
 }
 

@@ -1,3 +1,4 @@
+import { PLAUSIBLE_DELAY_RANGE } from '../realtime/realtime-state.js';
 import type { RealtimeState, TripState } from '../realtime/realtime-state.js';
 import type { Timetable } from '../timetables/timetable.js';
 
@@ -17,19 +18,24 @@ export class TripProfiles {
     this.departureOffsetsSec.set(profiles.departureOffsetsSec);
   }
 
-  /** Returns the new profile. A predicted time that runs backwards is raised to the one before. */
+  /**
+   * Returns the new profile. A feed's times can run backwards. An arrival is then postponed to the
+   * latest time before it, but a departure never is: the rider would miss the vehicle.
+   */
   appendDelayed(scheduledProfile: number, state: TripState): number {
     const { arrivalOffsetsSec, departureOffsetsSec } = this;
     const profile = this.usedLength;
-    let previousSec = -Infinity;
-    for (let position = 0; position < state.isSkipped.length; position++) {
+    let latestSec = PLAUSIBLE_DELAY_RANGE.minSec;
+    state.isSkipped.forEach((isSkipped, position) => {
       const call = scheduledProfile + position;
       const arrivalSec = arrivalOffsetsSec[call] + state.arrivalDelaysSec[position];
       const departureSec = departureOffsetsSec[call] + state.departureDelaysSec[position];
-      arrivalOffsetsSec[profile + position] = Math.max(previousSec, arrivalSec);
-      previousSec = Math.max(previousSec, arrivalSec, departureSec);
-      departureOffsetsSec[profile + position] = previousSec;
-    }
+      // The times of a skipped call are no prediction, so they must not postpone later arrivals.
+      if (!isSkipped) latestSec = Math.max(latestSec, arrivalSec);
+      arrivalOffsetsSec[profile + position] = latestSec;
+      departureOffsetsSec[profile + position] = isSkipped ? latestSec : departureSec;
+      if (!isSkipped) latestSec = Math.max(latestSec, departureSec);
+    });
     this.usedLength += state.isSkipped.length;
     return profile;
   }

@@ -67,7 +67,9 @@ function computeShortestHops(schedule: Schedule, route: Route): number[] {
   for (const profile of new Set(profiles)) {
     for (let position = 0; position < hopsSec.length; position++) {
       const call = profile + position;
-      const hopSec = arrivalOffsetsSec[call + 1] - departureOffsetsSec[call];
+      // Real-time data can put a departure before the arrival at the same call.
+      const startSec = Math.max(departureOffsetsSec[call], arrivalOffsetsSec[call]);
+      const hopSec = arrivalOffsetsSec[call + 1] - startSec;
       hopsSec[position] = Math.min(hopsSec[position], hopSec);
     }
   }

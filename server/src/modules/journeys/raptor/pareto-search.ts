@@ -12,7 +12,7 @@ const MAX_RIDE_COUNT = 6;
  * widens it when nothing arrives in time. These values affect the speed, never the arrival.
  */
 const DURATION_ESTIMATES = [
-  { lowerBoundFactor: 2, marginSec: 40 * secondsInMinute },
+  { lowerBoundFactor: 2.2, marginSec: 40 * secondsInMinute },
   { lowerBoundFactor: 3, marginSec: 2 * secondsInHour },
 ];
 
