@@ -30,6 +30,8 @@ export function buildTrainTracks(timetable: TimetableData): Neighbors {
   );
   const junctionPairs = sequences
     .flatMap(listHops)
+    // A hop leaves its larger station on a known track, and branches off near the smaller one.
+    .filter(([from, to]) => stations[from].lineIndexes.length <= stations[to].lineIndexes.length)
     .flatMap(([from, to]) => findJunctionPair(stations, stationIndexes, from, to));
   return buildTrackGraph([...sequences, ...nearbyPairs, ...junctionPairs], stations);
 }
