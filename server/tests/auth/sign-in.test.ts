@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { ApiClient, countStatuses, runConcurrently } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
@@ -30,6 +30,16 @@ async function requestCodeEachMinute(requestCount) {
 }
 
 describe('POST /auth/code', () => {
+  it('counts an unsent code towards the limits once it has been tried', async () => {
+    vi.spyOn(server.context.mailer, 'send').mockImplementationOnce(async ({ text }) => {
+      await verifyCode(getWrongCode(text.match(/\d{6}/)[0]));
+      throw new Error('The mailbox is full');
+    });
+    await requestCode();
+
+    expect((await requestCode()).errorCode).toBe('RATE_LIMITED');
+  });
+
   it.each([
     [undefined, /^\d{6} est votre code Pépin$/],
     ['en', /^\d{6} is your Pépin code$/],

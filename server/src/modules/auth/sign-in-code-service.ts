@@ -84,8 +84,10 @@ export async function sendSignInCode(context: AppContext, request: CodeRequest):
   try {
     await context.mailer.send(buildSignInMail(request, code, CODE_LIFETIME_MIN));
   } catch (error) {
-    // An unsent code counts towards no limit. SMTP errors quote the recipient, so keep the code only.
-    await context.db.delete(signInCodes).where(matchCode(key));
+    // An unsent code counts towards no limit, unless it was tried: guesses would be unlimited.
+    const isUntried = and(matchCode(key), eq(signInCodes.attemptCount, 0));
+    await context.db.delete(signInCodes).where(isUntried);
+    // SMTP errors quote the recipient, so only their error code is kept.
     const cause = error instanceof Error && 'code' in error ? String(error.code) : 'unknown';
     throw new ApiError('MAIL_UNAVAILABLE', `The SMTP server did not accept the mail (${cause})`);
   }
