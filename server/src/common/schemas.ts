@@ -16,11 +16,14 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine((text) => text.isWellFormed(), 'contains an unpaired surrogate');
 }
 
+/** The Hangul fillers and the blank Braille pattern are letters or symbols that draw nothing. */
+const INVISIBLE_TEXT_PATTERN = /[\p{Cc}\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]|[^\S ]| {2}/u;
+
 /** A public name: visible characters only, so that two names cannot differ invisibly. */
 export function createNameSchema(minLength: number, maxLength: number): z.ZodString {
   return createTextSchema(minLength, maxLength).refine(
-    (name) => !/[\p{Cc}\p{Cf}]|[^\S ]| {2}/u.test(name) && /[\p{L}\p{N}]/u.test(name),
-    'needs a letter or digit, single spaces and no control character',
+    (name) => !INVISIBLE_TEXT_PATTERN.test(name) && /[\p{L}\p{N}]/u.test(name),
+    'needs a letter or digit, single spaces and no invisible character',
   );
 }
 

@@ -21,14 +21,29 @@ it('refuses a name that differs from another only by case and accents', async ()
   expect(response.errorCode).toBe('DISPLAY_NAME_TAKEN');
 });
 
-it.each(['ab', 'a'.repeat(21), '   ', '...', 'ab\u200bc', 'ab\ncd'])(
-  'refuses the name %j',
-  async (displayName) => {
-    const user = await server.createUser();
+it.each([
+  'ab',
+  'a'.repeat(21),
+  '   ',
+  '...',
+  'ab\u200bc',
+  'ab\ncd',
+  '\u3164'.repeat(3),
+  'abc\u2800',
+])('refuses the name %j', async (displayName) => {
+  const user = await server.createUser();
 
-    expect((await user.patch('/me', { displayName })).errorCode).toBe('INVALID_REQUEST');
-  },
-);
+  expect((await user.patch('/me', { displayName })).errorCode).toBe('INVALID_REQUEST');
+});
+
+it.each([
+  [{ displayName: 'Nouveau Nom' }, 403],
+  [{ networkId: 'nice' }, 200],
+])('answers the update %j of a suspended user with %i', async (update, expectedStatus) => {
+  const user = await server.createUser({ suspendedAt: new Date(0) });
+
+  expect((await user.patch('/me', update)).status).toBe(expectedStatus);
+});
 
 it.each([
   [false, 403],

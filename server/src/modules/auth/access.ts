@@ -43,7 +43,7 @@ function createAccessRule(authorizeUser?: (user: UserRow) => void): AccessRule<U
   };
 }
 
-function refuseSuspendedUser(user: UserRow): void {
+export function refuseSuspendedUser(user: UserRow): void {
   if (user.suspendedAt !== null) {
     throw new ApiError('ACCOUNT_SUSPENDED', 'A moderator suspended this account');
   }

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import { createRouter, describeBody, describeJson, ERROR_RESPONSES } from '../../common/router.js';
-import { SIGNED_IN } from '../auth/access.js';
+import { refuseSuspendedUser, SIGNED_IN } from '../auth/access.js';
 import { UserSchema, UserUpdateSchema } from './user-schemas.js';
 import { serializeUser, updateUser } from './user-service.js';
 
@@ -26,7 +26,12 @@ userRoutes.openapi(
     responses: { 200: describeJson(UserSchema, 'The updated user'), ...ERROR_RESPONSES },
   }),
   async (c) => {
-    const user = await updateUser(c.var.context, c.var.user.id, c.req.valid('json'));
+    const update = c.req.valid('json');
+    // Other riders see the name on earlier comments and in the leaderboards.
+    if (update.displayName !== undefined && update.displayName !== c.var.user.displayName) {
+      refuseSuspendedUser(c.var.user);
+    }
+    const user = await updateUser(c.var.context, c.var.user.id, update);
     return c.json(serializeUser(user), 200);
   },
 );
