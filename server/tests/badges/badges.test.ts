@@ -68,6 +68,17 @@ describe('GET /me/badges', () => {
     expect(await listEarnedBadgeCodes(user)).toEqual(['first_report']);
   });
 
+  it('keeps an unread badge after its deleted report is erased', async () => {
+    const user = await server.createUser();
+    const report = await createReport(user);
+    await user.delete(`/reports/${report.id}`);
+    server.clock.advance({ hours: 49 });
+
+    await server.runJobs();
+
+    expect(await listEarnedBadgeCodes(user)).toEqual(['first_report']);
+  });
+
   it('shows a streak of 0 after a day without an open', async () => {
     const user = await server.createUser();
     server.clock.setNow('2027-01-14T00:00+01:00');

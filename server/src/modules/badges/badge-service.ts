@@ -59,9 +59,9 @@ function listBadgeRows(db: Db, userId: string): Promise<BadgeRow[]> {
 
 /**
  * Awards on read, dated from the report or thank that reached the target, and returns all badges.
- * Deleted reports count here, so a deletion before the next read does not cancel an award.
+ * Call it before a report is deleted too, since the retention job later erases the row.
  */
-async function awardContributionBadges(db: Db, userId: string): Promise<BadgeRow[]> {
+export async function awardContributionBadges(db: Db, userId: string): Promise<BadgeRow[]> {
   const rows = await listBadgeRows(db, userId);
   const missingBadges = CONTRIBUTION_BADGES.filter(
     ({ code }) => !rows.some((row) => row.code === code),

@@ -8,6 +8,7 @@ import { isDuplicateKeyError } from '../../db/database-errors.js';
 import type { Transaction } from '../../db/database.js';
 import { type ReportRow, reports } from '../../db/schema/reports.js';
 import { runTransaction } from '../../db/transaction.js';
+import { awardContributionBadges } from '../badges/badge-service.js';
 import { lockUser } from '../users/user-service.js';
 import { enforceReportLimits } from './report-limits.js';
 import { assertReportNotHidden } from './report-queries.js';
@@ -103,6 +104,7 @@ export async function deleteReport(
   userId: string,
   reportId: string,
 ): Promise<void> {
+  await awardContributionBadges(context.db, userId);
   await changeReport(context, { reportId, actorId: userId }, (_tx, report) => {
     assertAuthor(report, userId);
     return {
