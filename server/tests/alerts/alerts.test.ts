@@ -78,6 +78,14 @@ describe('creation', () => {
     expect(response).toMatchObject({ status: 200, body: { id: alert.id, walkMin: 5 } });
   });
 
+  it('returns the same alert for another key that resolves to its departure', async () => {
+    const { user, keys, alert } = await setUpAlert();
+
+    const response = await postAlert(user, `${keys[0]}~0`);
+
+    expect(response).toMatchObject({ status: 200, body: { id: alert.id } });
+  });
+
   it('refuses a cancelled departure', async () => {
     const { user, keys } = await setUpAlert();
     await cancelDeparture(keys[1]);
@@ -131,6 +139,17 @@ describe('refresh', () => {
     server.clock.advance({ minutes });
 
     expect(await listAlerts(user)).toMatchObject([{ status }]);
+  });
+
+  it.each([
+    [49, 1],
+    [50, 0],
+  ])('after %i min, lists %i alert for a departure at 20 min', async (minutes, expectedCount) => {
+    const { user } = await setUpAlert();
+
+    server.clock.advance({ minutes });
+
+    expect(await listAlerts(user)).toHaveLength(expectedCount);
   });
 
   it('stays fired when a delay follows the notification', async () => {

@@ -66,6 +66,11 @@ function buildAlert(context: CoreContext, userId: string, request: NewAlert): Al
   return alert;
 }
 
+/** Several keys can resolve to one departure, such as those from before its stop was merged. */
+function getCurrentKey(context: CoreContext, { networkId, departureKey }: NewAlert): string {
+  return findDeparture(context, networkId, departureKey)?.departureKey ?? departureKey;
+}
+
 export function createAlert(
   context: CoreContext,
   userId: string,
@@ -74,7 +79,8 @@ export function createAlert(
   return runTransaction(context.db, async (tx) => {
     const user = await lockUser(tx, userId);
     const userAlerts = await refreshAlerts(context, tx, userId);
-    const existing = userAlerts.find((alert) => alert.departureKey === request.departureKey);
+    const currentKey = getCurrentKey(context, request);
+    const existing = userAlerts.find((alert) => getCurrentKey(context, alert) === currentKey);
     if (existing && !isFinished(existing)) {
       return { alert: existing, isCreated: false };
     }
