@@ -5,7 +5,7 @@ import { useNetworkId } from '@/stores/preferences-store';
 
 import { callApi } from './client';
 import { TIMETABLE_STALE_TIME_MS } from './query-client';
-import type { Line, Schemas } from './schemas';
+import type { Line, NetworkId, Schemas } from './schemas';
 
 const NO_LINES: Line[] = [];
 
@@ -18,9 +18,14 @@ function getLineIndex(lines: Line[]): ReadonlyMap<string, Line> {
   return index;
 }
 
-/** The current network's lines, by mode and short name. */
-export function useLines(): UseQueryResult<Line[]> {
-  const network = useNetworkId();
+function useNetworkIdOrCurrent(networkId: NetworkId | undefined): NetworkId {
+  const currentNetworkId = useNetworkId();
+  return networkId ?? currentNetworkId;
+}
+
+/** Sorted by mode and short name. In this file, `networkId` defaults to the current network. */
+export function useLines(networkId?: NetworkId): UseQueryResult<Line[]> {
+  const network = useNetworkIdOrCurrent(networkId);
   return useQuery({
     queryKey: ['lines', network],
     queryFn: async () =>
@@ -31,13 +36,13 @@ export function useLines(): UseQueryResult<Line[]> {
 }
 
 /** Empty until the lines have loaded. */
-export function useLinesById(): ReadonlyMap<string, Line> {
-  return getLineIndex(useLines().data ?? NO_LINES);
+export function useLinesById(networkId?: NetworkId): ReadonlyMap<string, Line> {
+  return getLineIndex(useLines(networkId).data ?? NO_LINES);
 }
 
 /** The lines with these ids, in the same order, without those that are unknown. */
-export function useLinesWithIds(lineIds: readonly string[]): Line[] {
-  const linesById = useLinesById();
+export function useLinesWithIds(lineIds: readonly string[], networkId?: NetworkId): Line[] {
+  const linesById = useLinesById(networkId);
   return lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
 }
 
@@ -54,8 +59,10 @@ export function useLineDetail(id: string): UseQueryResult<Schemas['LineDetail']>
   return useQuery(createLineDetailQuery(id));
 }
 
-export function useLineGeometries(): UseQueryResult<Schemas['LineGeometry'][]> {
-  const network = useNetworkId();
+export function useLineGeometries(
+  networkId?: NetworkId,
+): UseQueryResult<Schemas['LineGeometry'][]> {
+  const network = useNetworkIdOrCurrent(networkId);
   return useQuery({
     queryKey: ['line-geometries', network],
     queryFn: async () => {

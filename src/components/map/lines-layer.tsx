@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLineGeometries } from '@/api/lines';
-import type { Line } from '@/api/schemas';
+import type { Line, NetworkId } from '@/api/schemas';
 import { useStatusLayer } from '@/components/traffic/status-layer-store';
 import { STATUS_STYLES } from '@/components/traffic/status-styles';
 import type { LineStroke } from '@/components/traffic/status-styles';
@@ -35,12 +35,18 @@ function getLineStroke(mode: Line['mode'], color: string): LineStroke {
   };
 }
 
-/** `zoomLevel` is an integer, so that a pan redraws no polyline. */
-export function LinesLayer({ zoomLevel }: { zoomLevel: number }): ReactElement[] {
+interface LinesLayerProps {
+  /** An integer, so that a pan redraws no polyline. */
+  zoomLevel: number;
+  /** The default is the current network. */
+  networkId?: NetworkId;
+}
+
+export function LinesLayer({ zoomLevel, networkId }: LinesLayerProps): ReactElement[] {
   const { Polyline } = useServices().map;
   const { lineIds } = useReportFilters();
   const statusLayer = useStatusLayer();
-  const paths = buildLinePaths(useLineGeometries().data ?? []);
+  const paths = buildLinePaths(useLineGeometries(networkId).data ?? []);
   const width = WIDTH_STEPS.find(({ minZoom }) => zoomLevel >= minZoom)?.width ?? MIN_WIDTH;
 
   return paths.map(({ key, lineId, mode, color, coordinates }) => {

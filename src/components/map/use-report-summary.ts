@@ -6,7 +6,10 @@ import { useFormatters } from '@/hooks/use-formatters';
 
 import { useMapStrings } from './map.i18n';
 
-export type ReportSubject = Pick<Report, 'type' | 'lineIds' | 'stopName' | 'createdAt'>;
+export type ReportSubject = Pick<
+  Report,
+  'networkId' | 'type' | 'lineIds' | 'stopName' | 'createdAt'
+>;
 
 interface ReportSummary {
   typeName: string;
@@ -22,7 +25,7 @@ export function useReportSummary(report: ReportSubject, now: Date): ReportSummar
   const tCommon = useCommonStrings();
   const { formatLineName } = useLineLabels();
   const { formatAge } = useFormatters();
-  const lines = useLinesWithIds(report.lineIds);
+  const lines = useLinesWithIds(report.lineIds, report.networkId);
   const typeName = tCommon(`reportType.${report.type}`);
   const stopName = report.stopName ?? t('noStop');
   const age = formatAge(report.createdAt, now);

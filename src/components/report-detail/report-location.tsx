@@ -19,14 +19,15 @@ import { Touchable } from '@/ui/touchable';
 const PREVIEW_ZOOM = 15;
 
 export function ReportMapPreview({
+  networkId,
   type,
   lat,
   lng,
-}: Pick<Report, 'type' | 'lat' | 'lng'>): ReactElement {
+}: Pick<Report, 'networkId' | 'type' | 'lat' | 'lng'>): ReactElement {
   return (
     <View aria-hidden style={styles.preview}>
       <MapCanvas target={{ center: { lat, lng }, zoom: PREVIEW_ZOOM }} isInteractive={false}>
-        <LinesLayer zoomLevel={PREVIEW_ZOOM} />
+        <LinesLayer zoomLevel={PREVIEW_ZOOM} networkId={networkId} />
         <ImageMarker
           lat={lat}
           lng={lng}
