@@ -80,7 +80,10 @@ export function CommentBox({ reportId, inputRef, onSent }: CommentBoxProps): Rea
         maxCharacterCount={text.length >= COUNTER_MIN_LENGTH ? MAX_TEXT_LENGTH : undefined}
         error={isTooLong ? tNewReport('textTooLong', { max: MAX_TEXT_LENGTH }) : sendError}
         value={text}
-        onChangeText={(nextText) => updateCommentDraft(reportId, { text: nextText })}
+        onChangeText={(nextText) => {
+          updateCommentDraft(reportId, { text: nextText });
+          if (creation.isError) creation.reset();
+        }}
         style={styles.input}
         trailing={
           <IconButton

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import type { Comment } from '@/api/comments';
-import { subscribeToSignOut } from '@/stores/session-store';
+import { subscribeToSignOut, useSessionStore } from '@/stores/session-store';
 
 interface CommentDraft {
   /** Changes with the content, so only a retry of the same comment repeats it. */
@@ -16,7 +16,22 @@ const EMPTY_DRAFT: CommentDraft = { text: '', parent: null };
 /** By report id. A draft outlives its screen, so leaving the screen loses no text. */
 const useCommentDraftStore = create<Partial<Record<string, CommentDraft>>>(() => ({}));
 
-subscribeToSignOut(() => useCommentDraftStore.setState({}, true));
+function clearDrafts(): void {
+  useCommentDraftStore.setState({}, true);
+}
+
+subscribeToSignOut(clearDrafts);
+
+// Drafts survive a 401, but only for the account that wrote them.
+let rejectedUserId: string | undefined;
+useSessionStore.subscribe(({ session, isRejected }, previous) => {
+  if (isRejected && previous.session !== null) {
+    rejectedUserId = previous.session.userId;
+  } else if (session !== null && rejectedUserId !== undefined) {
+    if (session.userId !== rejectedUserId) clearDrafts();
+    rejectedUserId = undefined;
+  }
+});
 
 export function useCommentDraft(reportId: string): CommentDraft {
   return useCommentDraftStore((drafts) => drafts[reportId] ?? EMPTY_DRAFT);

@@ -2,8 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Comment } from '@/api/comments';
+import { startSession } from '@/api/me';
+import { refetchPrivateQueries } from '@/api/query-client';
 import { updateLiveReports } from '@/api/reports';
-import { buildReport, buildReportDetail } from '@jest-support/builders';
+import { useSessionStore } from '@/stores/session-store';
+import { buildLine, buildReport, buildReportDetail, buildUser } from '@jest-support/builders';
 import { failWithNetworkError, replyWithError } from '@jest-support/fake-api';
 import type { FakeRoutes } from '@jest-support/fake-api';
 import { renderScreen } from '@jest-support/render-screen';
@@ -74,6 +77,19 @@ describe('states', () => {
     expect(screen.getByText('Rame à l’arrêt')).toBeOnTheScreen();
   });
 
+  it('shows the lines of a report from another network', async () => {
+    const line = buildLine({ id: 'lille-metro-1', networkId: 'lille', shortName: '1' });
+
+    await renderDetail({
+      [DETAIL_ROUTE]: buildReportDetail({ networkId: 'lille', lineIds: [line.id] }),
+      'GET /lines': ({ query }) => ({
+        items: [line].filter((item) => item.networkId === query.network),
+      }),
+    });
+
+    expect(await screen.findByRole('link', { name: 'Métro 1' })).toBeOnTheScreen();
+  });
+
   it('offers no thank to the author', async () => {
     await renderDetail({ [DETAIL_ROUTE]: buildReportDetail({ isOwn: true }) });
 
@@ -131,6 +147,20 @@ describe('thread', () => {
       parentId: 'comment-1',
     });
     expect(second?.body).toEqual(first?.body);
+  });
+
+  it.each([
+    ['keeps a draft for its author', buildUser(), 'Ça repart'],
+    ['clears a draft for another account', buildUser({ id: 'other-user' }), ''],
+  ])('%s after a 401', async (_name, nextUser, expected) => {
+    await renderDetail();
+    fireEvent.changeText(await screen.findByLabelText('Votre message'), 'Ça repart');
+    act(() => useSessionStore.setState({ session: null, isRejected: true }));
+
+    act(() => startSession({ token: 'next-token', user: nextUser }));
+    act(() => refetchPrivateQueries());
+
+    expect(await screen.findByLabelText('Votre message')).toHaveDisplayValue(expected);
   });
 
   it("deletes the rider's own comment after a confirmation", async () => {
