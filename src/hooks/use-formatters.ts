@@ -22,6 +22,8 @@ interface Formatters {
   formatDay: (instant: Instant) => string;
   /** "janvier 2027", from YYYY-MM */
   formatMonth: (month: string) => string;
+  /** "janvier 2027", in Europe/Paris */
+  formatMonthOf: (instant: Instant) => string;
   /** "1 000" */
   formatNumber: (value: number) => string;
 }
@@ -63,6 +65,10 @@ export function useFormatters(): Formatters {
       : `${formatNumber(distanceM / METRES_PER_KM)} km`;
   }
 
+  function formatMonthOf(instant: Instant): string {
+    return formatParisDate(instant, locale, { month: 'long', year: 'numeric' });
+  }
+
   return {
     formatAge,
     formatDuration,
@@ -70,7 +76,7 @@ export function useFormatters(): Formatters {
     formatNumber,
     formatDay: (instant) =>
       formatParisDate(instant, locale, { weekday: 'short', day: 'numeric', month: 'short' }),
-    formatMonth: (month) =>
-      formatParisDate(`${month}-15T12:00:00Z`, locale, { month: 'long', year: 'numeric' }),
+    formatMonth: (month) => formatMonthOf(`${month}-15T12:00:00Z`),
+    formatMonthOf,
   };
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAlerts } from '@/api/alerts';
 import type { Alert } from '@/api/alerts';
 import { useMe } from '@/api/me';
+import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryView } from '@/components/common/query-view';
 import { useServices } from '@/services/services-context';
 import { useNow } from '@/stores/server-clock-store';
@@ -75,6 +76,7 @@ function AlertList({ alerts, freeLimit }: { alerts: Alert[]; freeLimit: number }
 
 export function AlertsScreen(): ReactElement {
   const t = useAlertStrings();
+  const tCommon = useCommonStrings();
   const services = useServices();
   const isSignedIn = useSession() !== null;
   const { data, error, isFetching, dataUpdatedAt } = useAlerts();
@@ -87,7 +89,7 @@ export function AlertsScreen(): ReactElement {
   return (
     <Page
       title={t('title')}
-      backLabel={t('back')}
+      backLabel={tCommon('back')}
       onRefresh={() => refresh.mutate()}
       isRefreshing={refresh.isPending}
     >

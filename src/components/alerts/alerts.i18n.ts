@@ -3,10 +3,8 @@ import { createStringsHook, createTranslator } from '@/lib/i18n';
 const STRINGS = {
   fr: {
     title: 'Mes alertes',
-    back: 'Retour',
-    close: 'Fermer',
     loading: 'Chargement des alertes',
-    quota: '{{count}} sur {{limit}} programmées',
+    quota: 'Alertes programmées : {{count}} sur {{limit}}',
     goPremium: 'Alertes illimitées avec Premium',
     finished: 'Terminées',
     'empty.title': 'Aucune alerte',
@@ -71,8 +69,6 @@ const STRINGS = {
   },
   en: {
     title: 'My alerts',
-    back: 'Back',
-    close: 'Close',
     loading: 'Loading alerts',
     quota: '{{count}} of {{limit}} scheduled',
     goPremium: 'Unlimited alerts with Premium',

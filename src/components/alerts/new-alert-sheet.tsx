@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api/me';
+import { useCommonStrings } from '@/components/common/common.i18n';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { Mascot } from '@/ui/drawings/mascot';
@@ -29,6 +30,7 @@ const DEFAULT_WALK_MIN = 5;
 /** Asks what a bell still needs, in order: walking time, notifications, exact alarms. */
 export function NewAlertSheet(): ReactElement {
   const t = useAlertStrings();
+  const tCommon = useCommonStrings();
   const { notifications } = useServices();
   const { setAlert } = useAlertActions();
   const mascotId = useMe().data?.mascotId ?? 'pigeon';
@@ -71,7 +73,7 @@ export function NewAlertSheet(): ReactElement {
   }
   if (question === undefined) {
     return (
-      <Sheet title={t('walk.title')} subtitle={t('walk.message')} closeLabel={t('close')}>
+      <Sheet title={t('walk.title')} subtitle={t('walk.message')} closeLabel={tCommon('close')}>
         <WalkTimePicker walkMin={walkMin} onChange={setWalkMin} />
         <Button
           label={t('walk.action')}
@@ -84,7 +86,7 @@ export function NewAlertSheet(): ReactElement {
     );
   }
   return (
-    <Sheet title={t(`${question}.title`)} closeLabel={t('close')}>
+    <Sheet title={t(`${question}.title`)} closeLabel={tCommon('close')}>
       <View style={styles.explanation}>
         <Mascot id={mascotId} />
         <Text variant="bodyLarge" color="textSecondary" align="center">

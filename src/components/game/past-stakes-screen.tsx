@@ -1,12 +1,11 @@
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePastStakes, type PastStake } from '@/api/game';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { QueryView } from '@/components/common/query-view';
 import { useLineLabels } from '@/components/common/use-line-labels';
+import { SignedInPage } from '@/components/sign-in/signed-in-page';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useSession } from '@/stores/session-store';
 import { EmptyState } from '@/ui/empty-state';
 import { LineBadge } from '@/ui/line-badge';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -45,22 +44,23 @@ export function PastStakesScreen(): ReactElement {
   const t = useGameStrings();
   const tCommon = useCommonStrings();
   const query = usePastStakes();
-  if (useSession() === null) return <Redirect href="/game" />;
   return (
-    <Page title={t('pastStakes')} backLabel={tCommon('back')}>
-      <QueryView query={query}>
-        {(stakes) =>
-          stakes.length === 0 ? (
-            <EmptyState mood="sleepy" title={t('noPastStakes')} message={t('noPastStakesHint')} />
-          ) : (
-            <ListGroup>
-              {stakes.map((stake) => (
-                <PastStakeRow key={stake.id} stake={stake} />
-              ))}
-            </ListGroup>
-          )
-        }
-      </QueryView>
-    </Page>
+    <SignedInPage title={t('pastStakes')}>
+      <Page title={t('pastStakes')} backLabel={tCommon('back')}>
+        <QueryView query={query}>
+          {(stakes) =>
+            stakes.length === 0 ? (
+              <EmptyState mood="sleepy" title={t('noPastStakes')} message={t('noPastStakesHint')} />
+            ) : (
+              <ListGroup>
+                {stakes.map((stake) => (
+                  <PastStakeRow key={stake.id} stake={stake} />
+                ))}
+              </ListGroup>
+            )
+          }
+        </QueryView>
+      </Page>
+    </SignedInPage>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useAlertRequestParams } from '@/components/alerts/alert-request';
 import { useAlertActions } from '@/components/alerts/use-alert-actions';
+import { useCommonStrings } from '@/components/common/common.i18n';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSession } from '@/stores/session-store';
 import { Banner } from '@/ui/banner';
@@ -21,6 +22,7 @@ import { useBillingStatus } from './use-billing-status';
 
 export function PaywallScreen(): ReactElement {
   const t = usePaywallStrings();
+  const tCommon = useCommonStrings();
   const getErrorMessage = useErrorMessage();
   const isSignedIn = useSession() !== null;
   const { data: status, error, refetch, isFetching } = useBillingStatus();
@@ -60,7 +62,7 @@ export function PaywallScreen(): ReactElement {
       <Banner
         tone="danger"
         message={getErrorMessage(error)}
-        action={{ label: t('retry'), onPress: () => void refetch() }}
+        action={{ label: tCommon('retry'), onPress: () => void refetch() }}
         isActionLoading={isFetching}
       />
     );
@@ -69,7 +71,7 @@ export function PaywallScreen(): ReactElement {
   const freeState = refusedRequest === null ? 'offer' : 'limit';
   const scheduledAlerts = !isPremium && <ScheduledAlerts onRemoved={retryRefusedAlert} />;
   return (
-    <Page title={t('title')} backLabel={t('back')} footer={renderFooter()}>
+    <Page title={t('title')} backLabel={tCommon('back')} footer={renderFooter()}>
       <PremiumHero state={isPremium ? 'subscribed' : freeState} />
       {freeState === 'limit' && scheduledAlerts}
       <PremiumBenefits />

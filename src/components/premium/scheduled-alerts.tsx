@@ -5,6 +5,7 @@ import type { Alert } from '@/api/alerts';
 import { useAlertStrings } from '@/components/alerts/alerts.i18n';
 import { describeAlert } from '@/components/alerts/describe-alert';
 import { useAlertActions, useIsAlertChanging } from '@/components/alerts/use-alert-actions';
+import { useCommonStrings } from '@/components/common/common.i18n';
 import { formatTimeOfDay } from '@/lib/paris-time';
 import { Button } from '@/ui/button';
 import { LineBadge } from '@/ui/line-badge';
@@ -21,14 +22,14 @@ function ScheduledAlertRow({
   alert,
   onRemoved,
 }: ScheduledAlertsProps & { alert: Alert }): ReactElement {
-  const t = usePaywallStrings();
+  const tCommon = useCommonStrings();
   const translateAlert = useAlertStrings();
   const { removeAlert } = useAlertActions();
   const isRemoving = useIsAlertChanging(alert.departureKey);
   const { line, direction, expectedAt } = alert.departure;
   const { summary } = describeAlert(alert, translateAlert);
 
-  async function handlePress(): Promise<void> {
+  async function cancelAlert(): Promise<void> {
     if (await removeAlert(alert)) {
       onRemoved();
     }
@@ -41,12 +42,12 @@ function ScheduledAlertRow({
       subtitle={translateAlert('departsAt', { time: formatTimeOfDay(expectedAt) })}
       action={
         <Button
-          label={t('replace')}
+          label={tCommon('cancel')}
           accessibilityLabel={translateAlert('bell.remove', { departure: summary })}
           variant="secondary"
           size="small"
           isLoading={isRemoving}
-          onPress={() => void handlePress()}
+          onPress={() => void cancelAlert()}
         />
       }
     />
@@ -58,7 +59,7 @@ export function ScheduledAlerts({ onRemoved }: ScheduledAlertsProps): ReactEleme
   const t = usePaywallStrings();
   const alerts = useAlerts().data?.items.filter(({ status }) => status === 'scheduled') ?? [];
   return alerts.length === 0 ? null : (
-    <Section title={t('replaceTitle')}>
+    <Section title={t('scheduledAlerts')}>
       <ListGroup>
         {alerts.map((alert) => (
           <ScheduledAlertRow key={alert.id} alert={alert} onRemoved={onRemoved} />

@@ -14,15 +14,14 @@ import { useProfileStrings } from './profile.i18n';
 
 export function ProfileHeader({ user }: { user: User }): ReactElement {
   const t = useProfileStrings();
-  const { formatMonth } = useFormatters();
-  const signUpMonth = user.createdAt.slice(0, 'YYYY-MM'.length);
+  const { formatMonthOf } = useFormatters();
   const isModerator = user.role === 'moderator';
   return (
     <View style={styles.header}>
       <MascotAvatar id={user.mascotId} size={76} />
       <View style={styles.texts}>
         <Text variant="title">{user.displayName}</Text>
-        <Text color="textMuted">{t('memberSince', { month: formatMonth(signUpMonth) })}</Text>
+        <Text color="textMuted">{t('memberSince', { month: formatMonthOf(user.createdAt) })}</Text>
         {(user.isPremium || isModerator) && (
           <View style={styles.tags}>
             {user.isPremium && <Tag label={t('premium')} tone="gold" icon="star-four-points" />}

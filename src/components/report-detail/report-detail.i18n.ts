@@ -12,7 +12,7 @@ export const useReportDetailStrings = createStringsHook('report-detail', {
     confirmingRiders_one: '{{count}} voyageur dit la même chose',
     confirmingRiders_other: '{{count}} voyageurs disent la même chose',
     thank: 'Merci',
-    thanked: 'Remercié',
+    thanked: 'Merci envoyé',
     voteResolved: 'C’est rétabli',
     voteReturned: 'C’est retrouvé',
     voted: 'Avis envoyé',
