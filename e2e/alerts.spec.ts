@@ -3,7 +3,7 @@ import { roundToNearestMinutes } from 'date-fns';
 
 import type { Schemas } from '@/api/schemas';
 
-import { createAlert, listAlerts, listLaterDepartures } from './support/alerts';
+import { createAlert, listAlerts, listLaterDepartures, RUSH_HOUR } from './support/alerts';
 import { createEmail, expect, test } from './support/fixtures';
 import {
   grantNotifications,
@@ -28,6 +28,8 @@ async function getScheduledTimes(page: Page, { departure }: Schemas['Alert']) {
     roundToNearestMinutes(fireAtMs + offsetMs).toISOString(),
   );
 }
+
+test.beforeEach(({ api }) => api.setClock(RUSH_HOUR));
 
 test('check 7: a delay of 5 min moves the alert and its notification 5 min later', async ({
   api,

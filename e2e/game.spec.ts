@@ -7,7 +7,7 @@ const LINE_A = 'lyon-metro-a';
 const LINE_B = 'lyon-metro-b';
 
 // The year is ahead of any real clock, so the server has not closed these months at start-up.
-test('10. stakes of 100 and 300 on the winner, in a pool of 800, win 200 and 600 crowns', async ({
+test('check 10: stakes of 100 and 300 on the winner, in a pool of 800, win 200 and 600 crowns', async ({
   api,
   openRider,
 }) => {
@@ -29,7 +29,7 @@ test('10. stakes of 100 and 300 on the winner, in a pool of 800, win 200 and 600
   expect(await otherWinner.get<User>('/me')).toMatchObject({ crownsMonth: 600 });
 });
 
-test('11. month end resets the crowns and lists 5 ranked lines in the Hall of Shame', async ({
+test('check 11: month end resets the crowns and lists 5 ranked lines in the Hall of Shame', async ({
   api,
   openRider,
 }) => {

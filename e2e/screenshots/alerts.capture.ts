@@ -1,9 +1,12 @@
-import { createAlert, listLaterDepartures } from '../support/alerts';
+import { createAlert, listLaterDepartures, RUSH_HOUR } from '../support/alerts';
 import { createEmail, expect, test } from '../support/fixtures';
 import { grantNotifications } from '../support/notifications';
 
 const networkId = 'ile-de-france';
 const STOP_ID = 'ile-de-france-chatelet';
+
+test.use({ hasDemoActivity: false });
+test.beforeEach(({ api }) => api.setClock(RUSH_HOUR));
 
 test('alerts', async ({ api, openRider }) => {
   const departures = await listLaterDepartures(api, networkId, STOP_ID);

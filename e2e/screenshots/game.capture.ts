@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import { addHours, subMinutes } from 'date-fns';
 
@@ -7,7 +5,8 @@ import type { PackSummary } from '@/api/packs';
 
 import { createEmail, expect, test } from '../support/fixtures';
 import { getOpenPrediction, placeStake, reportLines, runJobsAt } from '../support/game';
-import { BELLECOUR } from '../support/reports';
+import { createReportAs } from '../support/reports';
+import { createNamedAccount } from '../support/sign-in';
 
 const DEMO_EMAIL = 'rider@pepin.test';
 
@@ -26,7 +25,7 @@ test('a day of the game', async ({ api, openRider }) => {
   const { closesAt, settlesAt, candidateLineIds } = await getOpenPrediction(api);
   const [firstLineId = '', secondLineId = ''] = candidateLineIds;
   await runJobsAt(api, subMinutes(closesAt, 85).toISOString());
-  const loserEmail = createEmail();
+  const loserEmail = await createNamedAccount(api, 'Mauvaise Pioche');
   await placeStake(await api.signIn(loserEmail), firstLineId, 50);
   const rider = await openRider({ email: DEMO_EMAIL, path: '/game' });
   const { page } = rider;
@@ -101,10 +100,8 @@ test('packs', async ({ api, openRider }) => {
 });
 
 test('a new badge', async ({ api, openRider }) => {
-  const email = createEmail();
-  const reporter = await api.signIn(email);
-  const report = { id: randomUUID(), networkId: 'lyon', type: 'delay', lineIds: [], accuracyM: 15 };
-  await reporter.post('/reports', { ...report, ...BELLECOUR });
+  const email = await createNamedAccount(api, 'Premier Ticket');
+  await createReportAs(await api.signIn(email));
   const rider = await openRider({ email });
 
   await expect(rider.page.getByText('Nouveau badge')).toBeVisible();
@@ -122,7 +119,7 @@ test.describe('without demo activity', () => {
 
   test('a refund, an empty balance and empty rankings', async ({ api, openRider }) => {
     await api.setClock('2040-01-10T08:00:00+01:00');
-    const email = createEmail();
+    const email = await createNamedAccount(api, 'Fauché du Matin');
     const player = await api.signIn(email);
     await placeStake(player, 'lyon-metro-a', 500);
     await runJobsAt(api, '2040-01-10T23:59:00+01:00');

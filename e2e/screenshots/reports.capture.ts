@@ -7,6 +7,7 @@ import { buildErrorReply } from '../support/error-reply';
 import { createEmail, expect, test } from '../support/fixtures';
 import { findPin, openReportSheet, pressAndHold } from '../support/report-sheet';
 import { BELLECOUR, createReport } from '../support/reports';
+import { createNamedAccount } from '../support/sign-in';
 
 const NEAR_BELLECOUR = { lat: 45.7581, lng: 4.8331 };
 const FAR_FROM_STOPS = { lat: 45.79, lng: 4.8 };
@@ -104,7 +105,8 @@ test('offline queue', async ({ api, openRider }) => {
 test('report detail', async ({ api, openRider }) => {
   const { items } = await api.get<Schemas['ReportList']>('/reports?network=lyon');
   const report = items.find(({ commentCount }) => commentCount === 4);
-  const rider = await openRider({ email: createEmail(), path: `/reports/${report?.id}` });
+  const email = await createNamedAccount(api, 'Correspondance');
+  const rider = await openRider({ email, path: `/reports/${report?.id}` });
   const { page } = rider;
   await expect(page.getByText(/^Je confirme/)).toBeVisible();
   await rider.capture('report-detail');
@@ -130,7 +132,8 @@ test('report detail', async ({ api, openRider }) => {
 });
 
 test('own report', async ({ api, openRider }) => {
-  const rider = await openRider({ position: NEAR_BELLECOUR, email: createEmail() });
+  const email = await createNamedAccount(api, 'Quai Numéro Deux');
+  const rider = await openRider({ position: NEAR_BELLECOUR, email });
   const { page } = rider;
   await pressAndHold((await openReportSheet(page)).getByRole('radio', { name: 'Anomalie' }));
   await page.getByRole('button', { name: 'Voir le détail' }).click();

@@ -6,6 +6,9 @@ import type { ApiClient } from './api-client';
 
 type Departure = Schemas['Departure'];
 
+/** A weekday at 08:00 in Paris. At night, a stop has too few departures to set alerts on. */
+export const RUSH_HOUR = '2040-01-10T08:00:00+01:00';
+
 export async function listAlerts(api: ApiClient) {
   return (await api.get<Schemas['AlertList']>('/alerts')).items;
 }

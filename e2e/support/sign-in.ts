@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { createEmail } from './api-client';
 import type { ApiClient } from './api-client';
+
+/** Returns the account's address. Display names are unique on a server. */
+export async function createNamedAccount(api: ApiClient, displayName: string): Promise<string> {
+  const email = createEmail();
+  await (await api.signIn(email)).patch('/me', { displayName });
+  return email;
+}
 
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Adresse e-mail' }).fill(email);
