@@ -54,3 +54,16 @@ it('disconnects a stream client that stops reading', async () => {
     expect(server.context.reportStreams.getStreamCount()).toBe(0);
   }, 45_000);
 });
+
+it('keeps a slow stream client whose snapshot exceeds the limit of unsent data', async () => {
+  await insertLongReports(5000);
+  await broadcastAllReports();
+  const request = get(`${server.url}/reports/stream?network=lyon`);
+  onTestFinished(() => request.destroy());
+  await once(request, 'response');
+
+  await createReport(users.otherUser);
+  await server.refreshStores();
+
+  expect(server.context.reportStreams.getStreamCount()).toBe(1);
+});

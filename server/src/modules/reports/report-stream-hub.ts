@@ -5,6 +5,7 @@ import type { Clock } from '../../common/clock.js';
 import type { RecurringTask } from '../../common/polling.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import type { LiveReportStore } from './live-report-store.js';
+import type { ActiveReport, NetworkReports } from './network-reports.js';
 import type { ReportChanges } from './report-schemas.js';
 
 const BROADCAST_INTERVAL_MS = 150;
@@ -13,7 +14,8 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 const FULL_RETRY_AFTER_MS = 30_000;
 
 interface Channel {
-  responses: Set<ServerResponse>;
+  /** Each response, with the number of unsent bytes past which it is closed. */
+  responses: Map<ServerResponse, number>;
   broadcastVersion: number;
 }
 
@@ -25,9 +27,27 @@ function encodeChanges(changes: ReportChanges): Buffer {
   return encodeEvent('changes', JSON.stringify(changes));
 }
 
+/** Keyed by the result of `listActive`, which is a new array after each change. */
+const snapshotEvents = new WeakMap<ActiveReport[], Buffer>();
+
+/** The clients that connect between two changes share one encoded snapshot. */
+function encodeFirstEvent(
+  networkReports: NetworkReports,
+  sinceVersion: number | undefined,
+): Buffer {
+  const changes = networkReports.getChangesSince(sinceVersion);
+  if (!changes.isSnapshot) {
+    return encodeChanges(changes);
+  }
+  const activeReports = networkReports.listActive();
+  const event = snapshotEvents.get(activeReports) ?? encodeChanges(changes);
+  snapshotEvents.set(activeReports, event);
+  return event;
+}
+
 function broadcastEvent({ responses }: Channel, event: Buffer): void {
-  for (const response of responses) {
-    if (response.writableLength > MAX_UNSENT_BYTES) {
+  for (const [response, maxUnsentBytes] of responses) {
+    if (response.writableLength > maxUnsentBytes) {
       // The client stopped reading. It catches up from its version when it reconnects.
       response.destroy();
     } else {
@@ -68,20 +88,22 @@ export class ReportStreamHub {
       const message = `This instance has its maximum of ${this.maxStreamCount} streams`;
       throw new ApiError('RATE_LIMITED', message, FULL_RETRY_AFTER_MS);
     }
-    const changes = this.store.getNetworkReports(networkId).getChangesSince(sinceVersion);
+    const networkReports = this.store.getNetworkReports(networkId);
+    const firstEvent = encodeFirstEvent(networkReports, sinceVersion);
     response.writeHead(200, {
       'Content-Type': 'text/event-stream',
       'Cache-Control': 'no-store, no-transform',
       'X-Accel-Buffering': 'no',
     });
-    response.write(encodeChanges(changes));
+    response.write(firstEvent);
 
     const channel = this.channels.get(networkId) ?? {
-      responses: new Set(),
-      broadcastVersion: changes.version,
+      responses: new Map(),
+      broadcastVersion: networkReports.version,
     };
     this.channels.set(networkId, channel);
-    channel.responses.add(response);
+    // A large snapshot on a slow link must not count as a client that stopped reading.
+    channel.responses.set(response, firstEvent.length + MAX_UNSENT_BYTES);
     response.once('close', () => channel.responses.delete(response));
   }
 
@@ -100,7 +122,7 @@ export class ReportStreamHub {
 
   closeStreams(): void {
     for (const { responses } of this.channels.values()) {
-      responses.forEach((response) => response.end());
+      responses.forEach((_, response) => response.end());
       responses.clear();
     }
   }
