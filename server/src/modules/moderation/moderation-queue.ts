@@ -1,4 +1,18 @@
-import { and, count, desc, eq, inArray, isNotNull, isNull, max, min, or, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  max,
+  min,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { CoreContext } from '../../context.js';
 import type { Db } from '../../db/database.js';
@@ -11,6 +25,8 @@ import type { Author } from '../reports/report-schemas.js';
 import { type FlaggedItem, type QueueStatus, ReportContextSchema } from './moderation-schemas.js';
 
 const MAX_ITEM_COUNT = 100;
+/** The reviewed items are taken from this many flags, so that older history is not read. */
+const RECENT_FLAG_COUNT = 1000;
 
 const IS_ITEM_NOT_DELETED = and(
   isNull(reports.deletedAt),
@@ -26,15 +42,27 @@ interface ItemRows {
   itemFlags: FlagRow[];
 }
 
+async function matchPendingOrRecentFlags(db: Db): Promise<SQL | undefined> {
+  const rows = await db
+    .select({ reviewedAt: flags.reviewedAt })
+    .from(flags)
+    .orderBy(desc(flags.reviewedAt))
+    .limit(1)
+    .offset(RECENT_FLAG_COUNT);
+  const cutoff = rows.at(0)?.reviewedAt;
+  return cutoff ? or(isNull(flags.reviewedAt), gte(flags.reviewedAt, cutoff)) : undefined;
+}
+
 /** Pending: the most flagged first, then the oldest. Reviewed: the latest decision first. */
-function listItemKeys(db: Db, status: QueueStatus): Promise<ItemKey[]> {
+async function listItemKeys(db: Db, status: QueueStatus): Promise<ItemKey[]> {
   const isPending = status === 'pending';
+  const flagFilter = isPending ? isNull(flags.reviewedAt) : await matchPendingOrRecentFlags(db);
   return db
     .select({ reportId: flags.reportId, commentId: flags.commentId })
     .from(flags)
     .innerJoin(reports, eq(reports.id, flags.reportId))
     .leftJoin(comments, eq(comments.id, flags.commentId))
-    .where(and(isPending ? isNull(flags.reviewedAt) : undefined, IS_ITEM_NOT_DELETED))
+    .where(and(flagFilter, IS_ITEM_NOT_DELETED))
     .groupBy(flags.reportId, flags.commentId)
     .having(isPending ? undefined : sql`${count(flags.reviewedAt)} = ${count()}`)
     .orderBy(isPending ? desc(count()) : desc(max(flags.reviewedAt)), min(flags.id))
