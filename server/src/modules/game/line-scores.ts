@@ -56,6 +56,8 @@ export async function computePeriodScores(
     .select({ id: reports.id })
     .from(reports)
     .where(matchScoringReports(networkId, dates[0], dates[dates.length - 1]))
+    // Without an order, MySQL can pick another index and read every report of the network.
+    .orderBy(reports.receivedAt)
     .limit(1);
   if (!anyReport) {
     return [];
