@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNotNull, like } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, like } from 'drizzle-orm';
 
 import { computeSha256 } from '../../common/hash.js';
 import type { CoreContext } from '../../context.js';
@@ -6,61 +6,70 @@ import type { Transaction } from '../../db/database.js';
 import { signInCodes } from '../../db/schema/auth.js';
 import { comments } from '../../db/schema/comments.js';
 import { rateLimits } from '../../db/schema/operations.js';
-import { reports } from '../../db/schema/reports.js';
+import { type ReportRow, reports } from '../../db/schema/reports.js';
 import { users } from '../../db/schema/users.js';
+import { splitIntoBatches } from '../../db/split-into-batches.js';
 import { runTransaction } from '../../db/transaction.js';
 import { IS_VISIBLE_COMMENT } from '../comments/comment-queries.js';
+import { NETWORK_IDS } from '../networks/network-registry.js';
 import { removeUserFromPack } from '../packs/pack-service.js';
 import { incrementReportVersion } from '../reports/report-writes.js';
 import { lockUser } from '../users/user-service.js';
 
-/** Locks the reports that the user wrote or commented on, and returns their ids. */
-async function lockAffectedReports(tx: Transaction, userId: string): Promise<string[]> {
-  const written = await tx
-    .select({ id: reports.id })
-    .from(reports)
-    .where(eq(reports.userId, userId));
-  const commented = await tx
+type LockedReport = Pick<ReportRow, 'id' | 'networkId' | 'expiresAt'>;
+
+async function listWrittenReportIds(tx: Transaction, userId: string): Promise<string[]> {
+  const rows = await tx.select({ id: reports.id }).from(reports).where(eq(reports.userId, userId));
+  return rows.map((row) => row.id);
+}
+
+async function listCommentedReportIds(tx: Transaction, userId: string): Promise<string[]> {
+  const rows = await tx
     .selectDistinct({ id: comments.reportId })
     .from(comments)
     .where(and(eq(comments.userId, userId), isNotNull(comments.text)));
-  const reportIds = [...written, ...commented].map((row) => row.id);
-  await tx
-    .select({ id: reports.id })
-    .from(reports)
-    .where(inArray(reports.id, reportIds))
-    .orderBy(reports.id)
-    .for('update');
-  return reportIds;
+  return rows.map((row) => row.id);
 }
 
-async function eraseTexts(tx: Transaction, userId: string, reportIds: string[]): Promise<void> {
+/** Locks in id order and in batches: past some thousand ids, MySQL scans the whole table. */
+async function lockReports(tx: Transaction, reportIds: string[]): Promise<LockedReport[]> {
+  const lockedReports: LockedReport[] = [];
+  for (const ids of splitIntoBatches(reportIds.toSorted())) {
+    const rows = await tx
+      .select({ id: reports.id, networkId: reports.networkId, expiresAt: reports.expiresAt })
+      .from(reports)
+      .where(inArray(reports.id, ids))
+      .orderBy(reports.id)
+      .for('update');
+    lockedReports.push(...rows);
+  }
+  return lockedReports;
+}
+
+async function eraseTexts(tx: Transaction, userId: string, commentedIds: string[]): Promise<void> {
   await tx
     .update(reports)
     .set({ note: null })
     .where(and(eq(reports.userId, userId), eq(reports.type, 'lost_item')));
   await tx.update(comments).set({ text: null }).where(eq(comments.userId, userId));
   const isVisibleInReport = and(eq(comments.reportId, reports.id), IS_VISIBLE_COMMENT);
-  await tx
-    .update(reports)
-    .set({ commentCount: tx.$count(comments, isVisibleInReport) })
-    .where(inArray(reports.id, reportIds));
+  for (const ids of splitIntoBatches(commentedIds)) {
+    await tx
+      .update(reports)
+      .set({ commentCount: tx.$count(comments, isVisibleInReport) })
+      .where(inArray(reports.id, ids));
+  }
 }
 
 /** Gives the unexpired reports a new version, so that every instance and stream reads them again. */
-async function publishReports(tx: Transaction, reportIds: string[], now: Date): Promise<void> {
-  const isLive = and(inArray(reports.id, reportIds), gt(reports.expiresAt, now));
-  const networks = await tx
-    .selectDistinct({ networkId: reports.networkId })
-    .from(reports)
-    .where(isLive)
-    .orderBy(reports.networkId);
-  for (const { networkId } of networks) {
-    const version = await incrementReportVersion(tx, networkId);
-    await tx
-      .update(reports)
-      .set({ version })
-      .where(and(isLive, eq(reports.networkId, networkId)));
+async function publishReports(tx: Transaction, locked: LockedReport[], now: Date): Promise<void> {
+  const liveReports = locked.filter((report) => report.expiresAt > now);
+  for (const networkId of NETWORK_IDS) {
+    const ids = liveReports.filter((report) => report.networkId === networkId).map(({ id }) => id);
+    if (ids.length > 0) {
+      const version = await incrementReportVersion(tx, networkId);
+      await tx.update(reports).set({ version }).where(inArray(reports.id, ids));
+    }
   }
 }
 
@@ -68,12 +77,14 @@ export function deleteAccount({ db, clock }: CoreContext, userId: string): Promi
   return runTransaction(db, async (tx) => {
     const user = await lockUser(tx, userId);
     await removeUserFromPack(tx, user);
-    const reportIds = await lockAffectedReports(tx, userId);
-    await eraseTexts(tx, userId, reportIds);
+    const writtenIds = await listWrittenReportIds(tx, userId);
+    const commentedIds = await listCommentedReportIds(tx, userId);
+    const lockedReports = await lockReports(tx, [...writtenIds, ...commentedIds]);
+    await eraseTexts(tx, userId, commentedIds);
     // These two tables hold hashes. Foreign keys delete or unlink the rows of all others.
     await tx.delete(signInCodes).where(eq(signInCodes.emailHash, computeSha256(user.email)));
     await tx.delete(rateLimits).where(like(rateLimits.key, `%:${computeSha256(userId)}`));
     await tx.delete(users).where(eq(users.id, userId));
-    await publishReports(tx, reportIds, clock.getNow());
+    await publishReports(tx, lockedReports, clock.getNow());
   });
 }

@@ -11,10 +11,10 @@ import {
 } from '../../db/schema/game.js';
 import { packs } from '../../db/schema/packs.js';
 import { users } from '../../db/schema/users.js';
+import { splitIntoBatches } from '../../db/split-into-batches.js';
 import { runTransaction } from '../../db/transaction.js';
 import { awardBadge } from '../badges/badge-awards.js';
 import { NETWORK_IDS } from '../networks/network-registry.js';
-import { splitIntoBatches } from './batches.js';
 import { getMonthEndsAt, listDatesOfMonth } from './game-calendar.js';
 import { HALL_OF_SHAME_SIZE } from './game-rules.js';
 import { computePeriodScores } from './line-scores.js';

@@ -11,8 +11,8 @@ import {
 } from '../../db/schema/game.js';
 import { packs } from '../../db/schema/packs.js';
 import { users } from '../../db/schema/users.js';
+import { splitIntoBatches } from '../../db/split-into-batches.js';
 import { runTransaction } from '../../db/transaction.js';
-import { splitIntoBatches } from './batches.js';
 import type { LineScore } from './game-rules.js';
 import { computeDayScores } from './line-scores.js';
 import { listCandidates, sumPoolFleez } from './prediction-candidates.js';
