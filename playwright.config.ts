@@ -30,5 +30,6 @@ export default defineConfig<HarnessOptions>({
   projects: [
     { name: 'acceptance', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.capture.ts', use: { hasDemoActivity: true } },
+    { name: 'bench', testMatch: '**/*.bench.ts' },
   ],
 });
