@@ -27,15 +27,12 @@ export async function incrementReportVersion(
   tx: Transaction,
   networkId: NetworkId,
 ): Promise<number> {
-  await tx
+  // LAST_INSERT_ID(value) returns the value with the result, which saves a query under the lock.
+  const [{ insertId }] = await tx
     .insert(reportVersions)
-    .values({ networkId, version: 1 })
-    .onDuplicateKeyUpdate({ set: { version: sql`${reportVersions.version} + 1` } });
-  const [{ version }] = await tx
-    .select()
-    .from(reportVersions)
-    .where(eq(reportVersions.networkId, networkId));
-  return version;
+    .values({ networkId, version: sql`LAST_INSERT_ID(1)` })
+    .onDuplicateKeyUpdate({ set: { version: sql`LAST_INSERT_ID(${reportVersions.version} + 1)` } });
+  return insertId;
 }
 
 export async function insertReport(
@@ -44,11 +41,13 @@ export async function insertReport(
   lineIds: string[],
 ): Promise<void> {
   const expiresAt = computeExpiresAt(values.type, values.createdAt, values.thankCount ?? 0);
-  const version = await incrementReportVersion(tx, values.networkId);
-  await tx.insert(reports).values({ ...values, expiresAt, version });
+  await tx.insert(reports).values({ ...values, expiresAt, version: 0 });
   if (lineIds.length > 0) {
     await tx.insert(reportLines).values(lineIds.map((lineId) => ({ reportId: values.id, lineId })));
   }
+  // Last, because the network's other writers wait from here until the commit.
+  const version = await incrementReportVersion(tx, values.networkId);
+  await tx.update(reports).set({ version }).where(eq(reports.id, values.id));
 }
 
 /**
