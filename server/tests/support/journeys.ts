@@ -6,7 +6,7 @@ import { parseServiceDay } from '../../src/modules/timetables/service-days.js';
 import type { Timetable } from '../../src/modules/timetables/timetable.js';
 
 /** A Tuesday in winter, when Paris is at UTC+1. */
-export const TEST_DATE = '2027-01-12';
+const TEST_DATE = '2027-01-12';
 
 const timeFormat = new Intl.DateTimeFormat('fr-FR', {
   timeZone: 'Europe/Paris',

@@ -48,7 +48,7 @@ function WalkStep({ leg, nextLeg }: { leg: WalkLeg; nextLeg: Leg | undefined }):
       <View style={styles.walk}>
         <Icon name="walk" color={colors.textMuted} />
         <Text color="textMuted" style={styles.walkText}>
-          {parts.filter(Boolean).join(' · ')}
+          {parts.filter(Boolean).join('\n')}
         </Text>
       </View>
     </TimelineRow>
