@@ -48,7 +48,7 @@ async function matchPendingOrRecentFlags(db: Db): Promise<SQL | undefined> {
     .from(flags)
     .orderBy(desc(flags.reviewedAt))
     .limit(1)
-    .offset(RECENT_FLAG_COUNT);
+    .offset(RECENT_FLAG_COUNT - 1);
   const cutoff = rows.at(0)?.reviewedAt;
   return cutoff ? or(isNull(flags.reviewedAt), gte(flags.reviewedAt, cutoff)) : undefined;
 }
