@@ -19,6 +19,11 @@ export function useMe(): UseQueryResult<User> {
   return useQuery({ ...meQuery, enabled: session !== null });
 }
 
+/** The rider's mascot, or the default one while signed out. */
+export function useMyMascotId(): User['mascotId'] {
+  return useMe().data?.mascotId ?? 'pigeon';
+}
+
 export function storeMe(user: User): void {
   queryClient.setQueryData(meQuery.queryKey, user);
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMe } from '@/api/me';
+import { useMyMascotId } from '@/api/me';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -33,7 +33,7 @@ export function NewAlertSheet(): ReactElement {
   const tCommon = useCommonStrings();
   const { notifications } = useServices();
   const { setAlert } = useAlertActions();
-  const mascotId = useMe().data?.mascotId ?? 'pigeon';
+  const mascotId = useMyMascotId();
   const request = useAlertRequestParams();
   const [walkMin, setWalkMin] = useState(request?.walkMin ?? DEFAULT_WALK_MIN);
   const params = useLocalSearchParams<{ question?: string }>();

@@ -57,5 +57,5 @@ export function ContributionRecord(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, minWidth: '30%' },
 });

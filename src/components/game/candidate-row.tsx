@@ -25,11 +25,13 @@ interface CandidateRowProps {
 interface CandidateFigures {
   ratio: number;
   value: string;
+  /** Shown under the value. */
+  unit?: string;
   spokenValue: string;
   detail: string;
 }
 
-/** The bar shows the share of the pool while stakes are open, and the score afterwards. */
+/** The bar shows the 7-day score until the first stake, then the pool share, then the day's score. */
 function useCandidateFigures(prediction: Prediction, candidate: Candidate): CandidateFigures {
   const t = useGameStrings();
   const { score, poolFleez, recentScore, recentWinCount } = candidate;
@@ -41,21 +43,36 @@ function useCandidateFigures(prediction: Prediction, candidate: Candidate): Cand
     const value = t('points', { count: score });
     return { ratio: score / topScore, value, spokenValue: value, detail: poolShare };
   }
+  const recentPoints = t('points', { count: recentScore });
+  const wins = recentWinCount > 0 ? t('recentWins', { count: recentWinCount }) : undefined;
+  if (prediction.totalPoolFleez === 0) {
+    const topScore = Math.max(...prediction.candidates.map((item) => item.recentScore), 1);
+    return {
+      ratio: recentScore / topScore,
+      value: recentPoints,
+      unit: t('recentUnit'),
+      spokenValue: t('recentScore', { points: recentPoints }),
+      detail: wins ?? t('noRecentWin'),
+    };
+  }
   const record = [
-    recentScore > 0
-      ? t('recentScore', { points: t('points', { count: recentScore }) })
-      : t('recentCalm'),
-    ...(recentWinCount > 0 ? [t('recentWins', { count: recentWinCount })] : []),
+    recentScore > 0 ? t('recentScore', { points: recentPoints }) : t('recentCalm'),
+    wins,
   ];
-  const value = t('share', { percent });
-  return { ratio: poolRatio, value, spokenValue: poolShare, detail: record.join(' · ') };
+  return {
+    ratio: poolRatio,
+    value: t('share', { percent }),
+    unit: t('shareUnit'),
+    spokenValue: poolShare,
+    detail: record.filter(Boolean).join(' · '),
+  };
 }
 
 export function CandidateRow(props: CandidateRowProps): ReactElement {
   const { prediction, candidate, isSelected, onSelect } = props;
   const t = useGameStrings();
   const { formatLineName } = useLineLabels();
-  const { ratio, value, spokenValue, detail } = useCandidateFigures(prediction, candidate);
+  const { ratio, value, unit, spokenValue, detail } = useCandidateFigures(prediction, candidate);
   const { line } = candidate;
   const isStaked = prediction.myStake?.lineId === line.id;
   const label = [formatLineName(line), spokenValue, detail, ...(isStaked ? [t('myChoice')] : [])];
@@ -83,9 +100,9 @@ export function CandidateRow(props: CandidateRowProps): ReactElement {
           <Text variant="caption" color="textSecondary" style={styles.detail}>
             {detail}
           </Text>
-          {candidate.score === null && (
+          {unit !== undefined && (
             <Text variant="caption" color="textSecondary">
-              {t('shareUnit')}
+              {unit}
             </Text>
           )}
         </View>

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAchievements } from '@/api/badges';
 import { useMe } from '@/api/me';
 import type { User } from '@/api/schemas';
+import { useMascotSize } from '@/components/common/use-mascot-size';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSession } from '@/stores/session-store';
 import { Button } from '@/ui/button';
@@ -20,12 +21,6 @@ import { useGameStrings } from './game.i18n';
 import { useGameLabels } from './use-game-labels';
 
 const CURRENCY_SIZE = 26;
-const NARROW_WINDOW_WIDTH = 360;
-
-/** A narrow window needs the room to keep both balances on one row. */
-function useMascotSize(): number {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 52 : 76;
-}
 
 interface BalanceProps {
   drawing: ReactNode;

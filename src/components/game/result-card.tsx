@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Prediction, Stake } from '@/api/game';
-import { useMe } from '@/api/me';
+import { useMyMascotId } from '@/api/me';
 import { useLineLabels } from '@/components/common/use-line-labels';
 import { Card } from '@/ui/card';
 import { Confetti } from '@/ui/confetti';
@@ -37,7 +37,7 @@ function useStakeSummary({ candidates }: Prediction, stake: Stake | null): strin
 export function ResultCard({ prediction, day }: ResultCardProps): ReactElement {
   const t = useGameStrings();
   const { formatLineName } = useLineLabels();
-  const mascotId = useMe().data?.mascotId ?? 'pigeon';
+  const mascotId = useMyMascotId();
   const { myStake, candidates, winningLineId } = prediction;
   const stakeSummary = useStakeSummary(prediction, myStake);
   const winningLine = candidates.find(({ lineId }) => lineId === winningLineId)?.line;

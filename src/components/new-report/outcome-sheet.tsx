@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLinesWithIds } from '@/api/lines';
-import { useMe } from '@/api/me';
+import { useMyMascotId } from '@/api/me';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { LineBadgeList } from '@/components/common/line-badge-list';
 import { Button } from '@/ui/button';
@@ -25,7 +25,7 @@ export function OutcomeSheet({ kind, report }: ReportOutcome): ReactElement {
   const t = useNewReportStrings();
   const tCommon = useCommonStrings();
   const lines = useLinesWithIds(report.lineIds);
-  const mascotId = useMe().data?.mascotId ?? 'pigeon';
+  const mascotId = useMyMascotId();
   const isQueued = kind === 'queued';
 
   return (

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAlertRequestParams } from '@/components/alerts/alert-request';
 import { useAlertActions } from '@/components/alerts/use-alert-actions';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { LegalLinks } from '@/components/settings/legal-links';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSession } from '@/stores/session-store';
 import { Banner } from '@/ui/banner';
@@ -15,7 +17,8 @@ import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { MIN_TARGET_SIZE } from '@/ui/tokens';
 
 import { usePaywallStrings } from './paywall.i18n';
-import { PremiumBenefits, PremiumHero } from './premium-benefits';
+import { PlanComparison } from './plan-comparison';
+import { PremiumHero } from './premium-hero';
 import { PurchaseActions } from './purchase-actions';
 import { ScheduledAlerts } from './scheduled-alerts';
 import { useBillingStatus } from './use-billing-status';
@@ -74,7 +77,10 @@ export function PaywallScreen(): ReactElement {
     <Page title={t('title')} backLabel={tCommon('back')} footer={renderFooter()}>
       <PremiumHero state={isPremium ? 'subscribed' : freeState} />
       {freeState === 'limit' && scheduledAlerts}
-      <PremiumBenefits />
+      <View>
+        <PlanComparison />
+        <LegalLinks />
+      </View>
       {freeState === 'offer' && scheduledAlerts}
     </Page>
   );

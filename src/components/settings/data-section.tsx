@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { deleteAccount, fetchAccountExport } from '@/api/account';
-import { useMe } from '@/api/me';
+import { useMyMascotId } from '@/api/me';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { MutationDialog } from '@/components/common/mutation-dialog';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -25,7 +25,7 @@ export function DataSection(): ReactElement {
   const tCommon = useCommonStrings();
   const getErrorMessage = useErrorMessage();
   const { fileSharing } = useServices();
-  const mascotId = useMe().data?.mascotId ?? 'pigeon';
+  const mascotId = useMyMascotId();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({ mutationFn: deleteAccount });
   const dataExport = useMutation({

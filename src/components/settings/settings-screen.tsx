@@ -14,8 +14,9 @@ import { showToast } from '@/ui/toast-store';
 
 import { AccountSection } from './account-section';
 import { DataSection } from './data-section';
-import { PermissionsSection, PreferencesSection } from './device-sections';
 import { useLegalStrings } from './legal.i18n';
+import { PermissionsSection } from './permissions-section';
+import { PreferencesSection } from './preferences-section';
 import { useSettingsStrings } from './settings.i18n';
 
 const DOCUMENT_LINKS = [

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useLegalStrings } from '@/components/settings/legal.i18n';
+import { LegalLinks } from '@/components/settings/legal-links';
 import { useNetworkId } from '@/stores/preferences-store';
 import { Button } from '@/ui/button';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -16,11 +15,8 @@ import { useSignInStrings } from './sign-in.i18n';
 import { StepHeading } from './step-heading';
 import { useNameForm } from './use-name-form';
 
-const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
-
 export function NameStep({ onChangeEmail }: { onChangeEmail: () => void }): ReactElement {
   const t = useSignInStrings();
-  const tLegal = useLegalStrings();
   const networkId = useNetworkId();
   const { fieldProps, isSaving, saveName } = useNameForm('');
   const [hasAcceptedTerms, setHasAcceptedTerms] = useState(false);
@@ -68,19 +64,7 @@ export function NameStep({ onChangeEmail }: { onChangeEmail: () => void }): Reac
             onPress={() => setHasAcceptedTerms(!hasAcceptedTerms)}
           />
         </ListGroup>
-        <View style={styles.links}>
-          {LEGAL_DOCUMENTS.map((document) => (
-            <Button
-              key={document}
-              label={tLegal(document)}
-              variant="ghost"
-              size="small"
-              icon="open-in-new"
-              iconPosition="end"
-              onPress={() => router.push(`/settings/${document}`)}
-            />
-          ))}
-        </View>
+        <LegalLinks />
       </View>
     </Page>
   );
@@ -88,5 +72,4 @@ export function NameStep({ onChangeEmail }: { onChangeEmail: () => void }): Reac
 
 const styles = StyleSheet.create({
   terms: { gap: spacing.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
