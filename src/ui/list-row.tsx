@@ -30,9 +30,18 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  if (isSelected) return <Icon name="check-circle" size={22} />;
-  return <Icon name="circle-outline" size={22} color={colors.borderStrong} />;
+const SELECTION_ICONS = {
+  radio: { selected: 'check-circle', unselected: 'circle-outline' },
+  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
+} as const;
+
+function SelectionMark({
+  isSelected,
+  role = 'radio',
+}: Pick<ListRowProps, 'isSelected' | 'role'>): ReactElement {
+  const icons = SELECTION_ICONS[role];
+  if (isSelected) return <Icon name={icons.selected} size={22} />;
+  return <Icon name={icons.unselected} size={22} color={colors.borderStrong} />;
 }
 
 function RowContent({
@@ -47,6 +56,7 @@ function RowContent({
   onPress,
   hasChevron,
   isSelected,
+  role,
   isDestructive = false,
   titleLineCount = 2,
 }: ListRowProps): ReactElement {
@@ -76,7 +86,7 @@ function RowContent({
         </Text>
       )}
       {trailing}
-      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} role={role} />}
       {(hasChevron ?? isNavigation) && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color={colors.textMuted} />
