@@ -70,7 +70,7 @@ test("the export holds the rider's report", async ({ openRider }) => {
 });
 
 test("check 12: a deleted account's report stays without its name", async ({ openRider }) => {
-  const author = await openRider({ email: createEmail(), path: '/settings' });
+  const author = await openRider({ email: createEmail(), path: '/profile' });
   const { page } = author;
   const report = await createReportAs(author.api, { note: 'Portes bloquées' });
   const reader = await openRider({ path: `/reports/${report.id}` });

@@ -65,7 +65,7 @@ test('profile, inbox and blocks', async ({ api, openRider }) => {
   await rider.goto('/profile');
   await page.getByRole('tab', { name: /non lues$/ }).waitFor();
   await rider.capture('profile');
-  await page.getByText('Pépin Premium').scrollIntoViewIfNeeded();
+  await page.getByText('Supprimer mon compte').scrollIntoViewIfNeeded();
   await rider.capture('profile-mascots');
   await page.getByRole('button', { name: 'Modifier le pseudo' }).click();
   await rider.capture('profile-edit-name');

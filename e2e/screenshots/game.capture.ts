@@ -64,7 +64,7 @@ test('rankings and rules', async ({ openRider }) => {
 
   await expect(page.getByRole('radio')).toHaveCount(5);
   await rider.capture('game-signed-out');
-  await scrollToHeading(page, 'Ma meute');
+  await scrollToHeading(page, 'Classement du mois');
   await rider.capture('game-leaderboard');
   await scrollToHeading(page, 'Hall of Shame');
   await rider.capture('game-hall-of-shame');

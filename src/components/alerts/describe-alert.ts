@@ -7,7 +7,7 @@ import type { translateAlert } from './alerts.i18n';
 type AlertPhase = 'waiting' | 'leaveNow' | 'cancelled' | 'departed';
 
 interface AlertTexts {
-  /** "A vers Perrache, 08:20" */
+  /** "Ligne A vers Perrache, 08:20" */
   summary: string;
   location: string;
   /** Empty when the departure is on time. */

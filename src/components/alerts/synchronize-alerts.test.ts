@@ -64,7 +64,7 @@ describe('the leave notification', () => {
         id: 'alert-1',
         channel: 'alerts',
         title: 'Partez maintenant',
-        body: 'A vers Perrache, 08:20 · +3 min · Bellecour · Voie 2 · 5 min à pied · Mis à jour à 08:00',
+        body: 'Ligne A vers Perrache, 08:20 · +3 min · Bellecour · Voie 2 · 5 min à pied · Mis à jour à 08:00',
         path: '/departures/key-1',
       },
       Date.parse('2027-01-12T07:13:00Z'),
@@ -152,7 +152,7 @@ it('announces, once, a cancellation that follows the leave notification', async 
   await synchronizeWith([buildAlert({ status: 'cancelled', nextDeparture })]);
 
   expect(jest.mocked(services.notifications.present).mock.calls).toMatchObject([
-    [{ body: 'A vers Perrache, 08:20 : ce départ est supprimé. Le suivant part à 08:25.' }],
+    [{ body: 'Ligne A vers Perrache, 08:20 : ce départ est supprimé. Le suivant part à 08:25.' }],
   ]);
 });
 

@@ -132,6 +132,18 @@ describe('the Game tab', () => {
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
+  it('shows the 7-day score of a candidate while nobody has staked', async () => {
+    const candidates = [buildCandidate('A', { poolFleez: 0, recentScore: 41, recentWinCount: 2 })];
+
+    await renderGame({
+      game: { todayPrediction: buildPrediction({ totalPoolFleez: 0, candidates }) },
+    });
+
+    expect(
+      await screen.findByLabelText('Métro A, 41 pts en 7 jours, 2× en tête'),
+    ).toBeOnTheScreen();
+  });
+
   it('offers no line to a rider without Fleez', async () => {
     await renderGame({ me: { fleezBalance: 0 } });
 

@@ -9,6 +9,7 @@ import { BadgeGrid } from '@/components/badges/badge-grid';
 import { ContributionRecord } from '@/components/badges/contribution-record';
 import { QueryView } from '@/components/common/query-view';
 import { FavoritesLink } from '@/components/favorites/favorites-link';
+import { DataSection } from '@/components/settings/data-section';
 import { useSignInStrings } from '@/components/sign-in/sign-in.i18n';
 import { useSession } from '@/stores/session-store';
 import { Banner } from '@/ui/banner';
@@ -61,6 +62,7 @@ function ProfileContent({ user }: { user: User }): ReactElement {
           onPress={() => router.push('/paywall')}
         />
       </ListGroup>
+      <DataSection />
     </>
   );
 }

@@ -12,7 +12,6 @@ import { useServices } from '@/services/services-context';
 import { Banner } from '@/ui/banner';
 import { Mascot } from '@/ui/drawings/mascot';
 import { ListGroup, ListRow } from '@/ui/list-row';
-import { navigateBack } from '@/ui/navigate-back';
 import { Section } from '@/ui/section-header';
 import { colors, spacing } from '@/ui/tokens';
 
@@ -20,7 +19,7 @@ import { useSettingsStrings } from './settings.i18n';
 
 const EXPORT_FILE_NAME = 'pepin-export.json';
 
-export function DataSection(): ReactElement {
+export function DataSection({ onDeleted }: { onDeleted?: () => void }): ReactElement {
   const t = useSettingsStrings();
   const tCommon = useCommonStrings();
   const getErrorMessage = useErrorMessage();
@@ -73,7 +72,7 @@ export function DataSection(): ReactElement {
         successMessage={t('deleted')}
         mutation={deletion}
         onClose={() => setIsConfirming(false)}
-        onSuccess={navigateBack}
+        onSuccess={onDeleted}
       >
         <View style={styles.consequences}>
           <Banner tone="warning" icon="eraser" message={t('deleteErased')} />

@@ -40,7 +40,7 @@ export const useLegalStrings = createStringsHook('legal', {
     credits: 'Sources des données',
     'timetables.title': 'Horaires et info trafic',
     'timetables.body':
-      'Données ouvertes de : Île-de-France Mobilités, TCL (Lyon), Tisséo (Toulouse), Ilévia (Lille), TBM (Bordeaux), Lignes d’Azur (Nice), TaM (Montpellier), STAR (Rennes), Astuce (Rouen) et Mistral (Toulon).\n\nElles restent leur propriété, sous leurs licences. Ce qui porte la mention « démo » est fictif.',
+      'Données ouvertes publiées par Île-de-France Mobilités, TCL (Lyon), Tisséo (Toulouse), Ilévia (Lille), TBM (Bordeaux), Lignes d’Azur (Nice), TaM (Montpellier), STAR (Rennes), Astuce (Rouen) et Mistral (Toulon).\n\nElles restent leur propriété, sous leurs licences. Ce qui porte la mention « démo » est fictif.',
     'addresses.title': 'Adresses',
     'addresses.body': 'Base Adresse Nationale, sous Licence Ouverte.',
     'map.title': 'Fond de carte',

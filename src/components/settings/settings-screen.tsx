@@ -7,6 +7,7 @@ import { useCommonStrings } from '@/components/common/common.i18n';
 import { useServices } from '@/services/services-context';
 import { useSession } from '@/stores/session-store';
 import { ListGroup, ListRow } from '@/ui/list-row';
+import { navigateBack } from '@/ui/navigate-back';
 import { Page } from '@/ui/page';
 import { Section } from '@/ui/section-header';
 import { Text } from '@/ui/text';
@@ -68,7 +69,7 @@ export function SettingsScreen(): ReactElement {
       <PreferencesSection />
       <PermissionsSection />
       {isSignedIn && <AccountSection />}
-      {isSignedIn && <DataSection />}
+      {isSignedIn && <DataSection onDeleted={navigateBack} />}
       <AboutSection />
       <Text variant="caption" color="textMuted" align="center">
         {t('version', { version: Constants.expoConfig?.version ?? '' })}
