@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '@/api/api-error';
 import { MAX_PACK_NAME_LENGTH, useCreatePack } from '@/api/packs';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { DiscardDialog } from '@/components/common/discard-dialog';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { Button } from '@/ui/button';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { navigateBack } from '@/ui/navigate-back';
 import { Sheet, SheetTextField } from '@/ui/sheet';
@@ -64,13 +64,9 @@ export function NewPackSheet(): ReactElement {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        isDestructive
         title={t('discardTitle')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('keepEditing')}
-        onConfirm={navigateBack}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/me';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { DiscardDialog } from '@/components/common/discard-dialog';
 import { useNameForm } from '@/components/sign-in/use-name-form';
 import { Button } from '@/ui/button';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { navigateBack } from '@/ui/navigate-back';
 import { Sheet, SheetTextField } from '@/ui/sheet';
 
@@ -26,13 +26,9 @@ export function EditNameSheet(): ReactElement {
       footer={<Button label={t('save')} isLoading={isSaving} onPress={() => saveName()} />}
     >
       <SheetTextField {...fieldProps} onSubmitEditing={() => saveName()} />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        isDestructive
         title={t('discardTitle')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('keepEditing')}
-        onConfirm={navigateBack}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
