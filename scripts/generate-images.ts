@@ -67,7 +67,8 @@ function writeClusterMarker(threshold: number): void {
   const label = isExact ? String(threshold) : `${String(threshold)}+`;
   const diameter = 32 + 2 * label.length + (isExact ? 0 : 4);
   const text = `<text y="5" font-family="IBM Plex Sans" font-weight="600" font-size="${isExact ? '15' : '14'}" text-anchor="middle" fill="${colors.textOnAccent}">${label}</text>`;
-  writeMarker(`cluster-${String(threshold)}`, diameter, colors.accent, text);
+  // Neutral, since red on the map means a severely disrupted line.
+  writeMarker(`cluster-${String(threshold)}`, diameter, colors.deepest, text);
 }
 
 mkdirSync(`${OUTPUT_DIRECTORY}/markers`, { recursive: true });
