@@ -39,11 +39,14 @@ export function assembleTimetable(
   };
 
   const shapes = new Map(feeds.flatMap((feed) => [...feed.shapes]));
-  const trainTracks = buildTrainTracks(data);
   data.lines.forEach((line, lineIndex) => {
     for (const stationIndex of listLineStationIndexes(data, line)) {
       data.stations[stationIndex].lineIndexes.push(lineIndex);
     }
+  });
+  // After the loop above: the tracks depend on each station's lineIndexes.
+  const trainTracks = buildTrainTracks(data);
+  data.lines.forEach((line) => {
     const [mainBranch] = listLineBranches(data, line);
     const endIndexes = [mainBranch[0], mainBranch[mainBranch.length - 1]];
     line.termini = endIndexes.map((stationIndex) => data.stations[stationIndex].name);
