@@ -87,7 +87,7 @@ export function createFakeServices(
     map: fakeMap,
     location: createFakeLocation(permission, position),
     secureStorage: createFakeSecureStorage(),
-    fileSharing: { shareJson: jest.fn(async () => undefined) },
+    fileSharing: { shareJson: jest.fn(async () => undefined), deleteSharedFiles: jest.fn() },
     crashReporter: { captureError: jest.fn() },
     notifications: createFakeNotifications(),
     lockScreen: { setDepartures: jest.fn(async () => undefined) },

@@ -52,6 +52,8 @@ const browserFileSharing: FileSharingService = {
     link.click();
     return Promise.resolve();
   },
+  // A download belongs to the browser, not to the app.
+  deleteSharedFiles: () => undefined,
 };
 
 const browserLockScreen: LockScreenService = {
