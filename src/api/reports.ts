@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 
 import { useNetworkId } from '@/stores/preferences-store';
 import { useNow } from '@/stores/server-clock-store';
@@ -29,7 +30,7 @@ async function fetchSnapshot(network: NetworkId): Promise<ReportSnapshot> {
   const cached = getCachedSnapshot(network);
   const isOvertaken =
     cached && cached.version !== versionBefore && cached.version > fetched.version;
-  return isOvertaken ? cached : fetched;
+  return isOvertaken ? cached : replaceEqualDeep(cached, fetched);
 }
 
 /** LiveReportsWatcher keeps this query current, so mounting a screen never refetches it. */
@@ -40,6 +41,8 @@ export function getLiveReportsQuery(
     queryKey: getQueryKey(networkId),
     queryFn: () => fetchSnapshot(networkId),
     staleTime: Infinity,
+    // The default compares by index, so one new report would copy, and re-render, all the others.
+    structuralSharing: (previous, next) => (shallow(previous, next) ? previous : next),
     meta: { persist: true, isPublic: true },
   };
 }

@@ -28,6 +28,7 @@ export interface ReportPin extends Coordinates {
   splitZoom: number | null;
 }
 
+/** `reports` is sorted newest first. */
 export function buildReportIndex(reports: Report[]): ReportIndex {
   const options = {
     radius: reports.length < MIN_DENSE_REPORT_COUNT ? CLUSTER_RADIUS : DENSE_CLUSTER_RADIUS,
@@ -35,8 +36,10 @@ export function buildReportIndex(reports: Report[]): ReportIndex {
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
   };
+  // Clustering is greedy. Oldest first, a new report joins the clusters instead of redrawing them.
+  const oldestFirst = [...reports].reverse();
   return new Supercluster<{ report: Report }>(options).load(
-    reports.map((report) => ({
+    oldestFirst.map((report) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [report.lng, report.lat] },
       properties: { report },

@@ -34,30 +34,58 @@ interface ReportsLayerProps {
   onZoomRequest: (target: MapTarget) => void;
 }
 
-export function ReportsLayer({ pins, onZoomRequest }: ReportsLayerProps): ReactElement[] {
-  const t = useMapStrings();
-  const now = useNow(FADE_INTERVAL_MS);
+// Pins are rebuilt on each stream event. Primitive props let an unchanged cluster keep its marker.
+interface ClusterMarkerProps extends Pick<ReportPin, 'lat' | 'lng' | 'splitZoom'> {
+  count: number;
+  /** Comma-separated. */
+  reportIds: string;
+  onZoomRequest: ReportsLayerProps['onZoomRequest'];
+}
 
-  function openCluster({ lat, lng, splitZoom, reportIds }: ReportPin): void {
+function ClusterMarker({
+  lat,
+  lng,
+  splitZoom,
+  count,
+  reportIds,
+  onZoomRequest,
+}: ClusterMarkerProps): ReactElement {
+  const t = useMapStrings();
+
+  function openCluster(): void {
     if (splitZoom === null) {
-      router.push({ pathname: '/sheets/cluster', params: { reportIds: reportIds.join() } });
+      router.push({ pathname: '/sheets/cluster', params: { reportIds } });
     } else {
       onZoomRequest({ center: { lat, lng }, zoom: splitZoom });
     }
   }
 
-  return pins.map((pin) =>
-    pin.reportIds.length === 1 ? (
-      <ReportMarker key={pin.newestReport.id} report={pin.newestReport} now={now} />
+  return (
+    <ImageMarker
+      lat={lat}
+      lng={lng}
+      image={getClusterMarkerImage(count)}
+      label={t('clusterLabel', { count })}
+      zIndex={MARKER_Z_INDEXES.report}
+      onPress={openCluster}
+    />
+  );
+}
+
+export function ReportsLayer({ pins, onZoomRequest }: ReportsLayerProps): ReactElement[] {
+  const now = useNow(FADE_INTERVAL_MS);
+  return pins.map(({ lat, lng, splitZoom, reportIds, newestReport }) =>
+    reportIds.length === 1 ? (
+      <ReportMarker key={newestReport.id} report={newestReport} now={now} />
     ) : (
-      <ImageMarker
-        key={`cluster/${pin.newestReport.id}`}
-        lat={pin.lat}
-        lng={pin.lng}
-        image={getClusterMarkerImage(pin.reportIds.length)}
-        label={t('clusterLabel', { count: pin.reportIds.length })}
-        zIndex={MARKER_Z_INDEXES.report}
-        onPress={() => openCluster(pin)}
+      <ClusterMarker
+        key={`cluster/${newestReport.id}`}
+        lat={lat}
+        lng={lng}
+        splitZoom={splitZoom}
+        count={reportIds.length}
+        reportIds={reportIds.join()}
+        onZoomRequest={onZoomRequest}
       />
     ),
   );
