@@ -1,14 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLiveReports } from '@/api/reports';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { Divider } from '@/ui/divider';
+import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 
 import { useMapStrings } from './map.i18n';
 import { ReportRow } from './report-row';
+
+// A sheet mounts every row, and a station can hold hundreds of reports on a strike day.
+const PAGE_SIZE = 20;
 
 /** The reports of a cluster that no zoom level splits. */
 export function ClusterSheet(): ReactElement {
@@ -17,6 +22,7 @@ export function ClusterSheet(): ReactElement {
   const params = useLocalSearchParams<{ reportIds?: string }>();
   const reportIds = new Set(params.reportIds?.split(','));
   const reports = (useLiveReports().data ?? []).filter(({ id }) => reportIds.has(id));
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
 
   return (
     <Sheet
@@ -25,12 +31,20 @@ export function ClusterSheet(): ReactElement {
       closeLabel={tCommon('close')}
       isPadded={false}
     >
-      {reports.map((report) => (
+      {reports.slice(0, shownCount).map((report) => (
         <View key={report.id}>
           <Divider />
           <ReportRow report={report} />
         </View>
       ))}
+      {reports.length > shownCount && (
+        <ListRow
+          icon="chevron-down"
+          title={t('showOlder')}
+          hasChevron={false}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Line } from '@/api/schemas';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { useLineLabels } from '@/components/common/use-line-labels';
 import { toggleLineFilter, toggleTypeFilter, useReportFilters } from '@/stores/filter-store';
 import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
@@ -44,12 +45,13 @@ export function TypeFilterChips({
 export function LineFilterChip({ line, isFloating }: FloatingProps & { line: Line }): ReactElement {
   const tCommon = useCommonStrings();
   const { lineIds } = useReportFilters();
+  const { formatLineName } = useLineLabels();
   const modeName = tCommon(`mode.${line.mode}`);
   const termini = line.termini?.join(' – ');
   return (
     <Chip
       label={termini ?? modeName}
-      accessibilityLabel={[modeName, line.shortName, termini].filter(Boolean).join(' ')}
+      accessibilityLabel={[formatLineName(line), termini].filter(Boolean).join(' ')}
       leading={<LineBadge line={line} size="small" />}
       isSelected={lineIds.includes(line.id)}
       isFloating={isFloating}

@@ -61,7 +61,7 @@ export function NetworkMap({ camera, topInset, bottomInset }: NetworkMapProps): 
       >
         {viewport && <LinesLayer zoomLevel={Math.floor(viewport.zoom)} />}
         {viewport && <StationsLayer viewport={viewport} />}
-        <RiderLayer />
+        <RiderLayer viewport={viewport} pins={pins} />
         <ReportsLayer pins={pins} onZoomRequest={camera.moveTo} />
         <PendingReportsLayer />
       </MapCanvas>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { usePosition } from '@/hooks/use-position';
+import { computeDistanceM } from '@/lib/geo';
+import type { Coordinates } from '@/lib/geo';
 import { useServices } from '@/services/services-context';
 import { withAlpha } from '@/ui/color';
 import { MARKER_IMAGES } from '@/ui/marker-images';
@@ -8,12 +10,51 @@ import { colors } from '@/ui/tokens';
 
 import { ImageMarker, MARKER_Z_INDEXES } from './image-marker';
 import { useMapStrings } from './map.i18n';
-import { toLatLng } from './viewport';
+import { computeMetersPerPoint, toLatLng } from './viewport';
+import type { Viewport } from './viewport';
 
 const MAX_ACCURACY_RADIUS_M = 1_000;
 const ACCURACY_COLOR = withAlpha(colors.userPosition, 0.2);
+const RING_COLOR = withAlpha(colors.userPosition, 0.35);
+/** Above every line. */
+const RING_Z_INDEX = 10;
+/** The largest cluster image is 52 points wide. */
+const RING_RADIUS = 30;
+const RING_WIDTH = 3;
 
-export function RiderLayer(): ReactElement | null {
+interface RiderLayerProps {
+  viewport: Viewport | null;
+  pins: Coordinates[];
+}
+
+/** Pins are never moved, so a ring keeps the rider's position visible around one that covers it. */
+function RiderRing({
+  position,
+  viewport,
+  pins,
+}: {
+  position: Coordinates;
+  viewport: Viewport;
+  pins: Coordinates[];
+}): ReactElement | null {
+  const { Circle } = useServices().map;
+  const radiusM = RING_RADIUS * computeMetersPerPoint(viewport);
+  if (!pins.some((pin) => computeDistanceM(pin, position) < radiusM / 2)) {
+    return null;
+  }
+  return (
+    <Circle
+      center={toLatLng(position)}
+      radius={radiusM}
+      fillColor={RING_COLOR}
+      strokeColor={colors.userPosition}
+      strokeWidth={RING_WIDTH}
+      zIndex={RING_Z_INDEX}
+    />
+  );
+}
+
+export function RiderLayer({ viewport, pins }: RiderLayerProps): ReactElement | null {
   const t = useMapStrings();
   const { Circle } = useServices().map;
   const { position } = usePosition();
@@ -28,6 +69,7 @@ export function RiderLayer(): ReactElement | null {
         fillColor={ACCURACY_COLOR}
         strokeWidth={0}
       />
+      {viewport && <RiderRing position={position} viewport={viewport} pins={pins} />}
       <ImageMarker
         lat={position.lat}
         lng={position.lng}

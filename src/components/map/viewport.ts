@@ -1,5 +1,6 @@
 import type { LatLng, Region } from 'react-native-maps';
 
+import { computeDistanceM } from '@/lib/geo';
 import type { Bounds, Coordinates } from '@/lib/geo';
 import { projectToWorld, toRegion } from '@/lib/mercator';
 import type { Camera, Size } from '@/lib/mercator';
@@ -41,6 +42,12 @@ export function getTargetRegion(target: MapTarget, size: Size): Region {
     latitudeDelta: latitudes.span,
     longitudeDelta: longitudes.span,
   };
+}
+
+export function computeMetersPerPoint(viewport: Viewport): number {
+  const { west, south, north } = getBounds(viewport, 0);
+  const heightM = computeDistanceM({ lat: south, lng: west }, { lat: north, lng: west });
+  return heightM / viewport.size.height;
 }
 
 /** The bounds of the viewport with `margin` points added on each side. */
