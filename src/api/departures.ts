@@ -15,6 +15,8 @@ import { queryClient } from './query-client';
 import type { NetworkId, Schemas } from './schemas';
 
 const REFRESH_INTERVAL_MS = 30_000;
+// Around a large hub, 50 vehicles can leave before the first one that the rider can reach.
+const NEARBY_PAGE_SIZE = 100;
 
 export type Departure = Schemas['Departure'];
 export type DepartureStatus = Pick<Schemas['DepartureList'], 'source' | 'updatedAt' | 'isStale'>;
@@ -33,6 +35,7 @@ export interface DepartureFilters {
 }
 
 export const NO_DEPARTURE_FILTERS: DepartureFilters = { modes: [], isCatchableOnly: false };
+const CATCHABLE_FILTERS: DepartureFilters = { modes: [], isCatchableOnly: true };
 
 export function hasDepartureFilters({ modes, isCatchableOnly }: DepartureFilters): boolean {
   return modes.length > 0 || isCatchableOnly;
@@ -58,6 +61,7 @@ async function fetchDeparturePage(
     ...origin,
     modes: modes.length > 0 ? modes.join() : undefined,
     catchableOnly: isCatchableOnly ? 'true' : undefined,
+    limit: stopId === undefined && !isCatchableOnly ? NEARBY_PAGE_SIZE : undefined,
     cursor: cursor ?? undefined,
   };
   const list = await callApi((client) => client.GET('/departures', { params: { query } }));
@@ -89,8 +93,15 @@ export function useDepartures({
     getNextPageParam: (page) => page.nextCursor,
     enabled: isEnabled && (stopId !== undefined || hasPosition),
     refetchInterval: refreshIntervalMs,
-    meta: { persist: !hasDepartureFilters(filters), isPublic: true },
+    meta: { persist: filters.modes.length === 0, isPublic: true },
   });
+}
+
+/** The newest cached list of all modes, with or without the catchable filter. It never fetches. */
+export function useCachedDepartures(stopId?: string): DeparturesQuery {
+  const all = useDepartures({ stopId, isEnabled: false });
+  const catchable = useDepartures({ stopId, filters: CATCHABLE_FILTERS, isEnabled: false });
+  return catchable.dataUpdatedAt > all.dataUpdatedAt ? catchable : all;
 }
 
 /** Each refresh requests every cached page again, so the pages left behind by a scroll are dropped. */

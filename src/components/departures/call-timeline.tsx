@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DepartureDetail } from '@/api/departures';
+import { TimelineTrack } from '@/components/common/timeline-track';
 import { formatTimeOfDay } from '@/lib/paris-time';
 import { Card } from '@/ui/card';
 import { getVisibleColor } from '@/ui/color';
 import { Text } from '@/ui/text';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { CallTime } from './countdown';
 import { useDepartureStrings } from './departures.i18n';
-
-const RAIL_WIDTH = 4;
 
 interface CallRowProps {
   call: DepartureDetail['calls'][number];
@@ -28,7 +27,7 @@ function CallRow({ call, color, isFirst, isLast }: CallRowProps): ReactElement {
   const isEnd = isFirst || isLast;
   const restriction = canAlight ? undefined : t('noAlighting');
   const note = cancelled ? t('skipped') : restriction;
-  const railStyle = { backgroundColor: color };
+  const servedDot = isEnd ? 'major' : 'minor';
   return (
     <Touchable
       aria-label={[stopName, !cancelled && formatTimeOfDay(expectedAt), note]
@@ -38,18 +37,11 @@ function CallRow({ call, color, isFirst, isLast }: CallRowProps): ReactElement {
       onPress={() => router.push(`/stops/${stopId}`)}
       style={styles.row}
     >
-      <View style={styles.track}>
-        <View style={[styles.rail, !isFirst && railStyle]} />
-        <View style={[styles.rail, !isLast && railStyle]} />
-        <View
-          style={[
-            styles.dot,
-            isEnd && styles.endDot,
-            { borderColor: cancelled ? colors.textMuted : color },
-            cancelled && styles.skippedDot,
-          ]}
-        />
-      </View>
+      <TimelineTrack
+        railAbove={isFirst ? 'none' : { color }}
+        railBelow={isLast ? 'none' : { color }}
+        dot={cancelled ? 'skipped' : servedDot}
+      />
       <View style={styles.name}>
         <Text variant={isEnd ? 'headline' : 'bodyLarge'} color={cancelled ? 'textMuted' : 'text'}>
           {stopName}
@@ -96,17 +88,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  track: { width: 18, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-  rail: { flex: 1, width: RAIL_WIDTH },
-  dot: {
-    position: 'absolute',
-    width: 12,
-    height: 12,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    backgroundColor: colors.text,
-  },
-  endDot: { width: 18, height: 18, borderWidth: RAIL_WIDTH },
-  skippedDot: { backgroundColor: colors.surface },
   name: { flex: 1, paddingVertical: spacing.sm },
 });

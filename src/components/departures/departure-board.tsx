@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -18,6 +17,7 @@ import { COUNTDOWN_INTERVAL_MS } from './departure-timing';
 import { useDepartureStrings } from './departures.i18n';
 import { NoDepartures } from './no-departures';
 import { useBoardDepartures } from './use-board-departures';
+import { useDepartureFilters } from './use-departure-filters';
 
 const SKELETON_ROW_COUNT = 8;
 
@@ -26,7 +26,8 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
   const t = useDepartureStrings();
   const tCommon = useCommonStrings();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
-  const [filters, setFilters] = useState(NO_DEPARTURE_FILTERS);
+  const isNearby = stopId === undefined;
+  const [filters, setFilters] = useDepartureFilters(isNearby);
   const { query, shownQuery, departures, firstDeparture, refetch } = useBoardDepartures(
     stopId,
     filters,
@@ -34,7 +35,6 @@ export function DepartureBoard({ stopId }: { stopId?: string }): ReactElement {
   );
   const page = query.data?.pages[0];
   const shownPage = shownQuery.data?.pages[0];
-  const isNearby = stopId === undefined;
   const hasRows = departures.length > 0;
 
   function renderPlaceholder(): ReactElement {

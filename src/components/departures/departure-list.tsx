@@ -13,7 +13,9 @@ import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
 import { DepartureRow } from './departure-row';
+import { countLeadingMissedDepartures } from './departure-timing';
 import { useDepartureStrings } from './departures.i18n';
+import { MissedDeparturesToggle } from './missed-departures-toggle';
 import { useHeldOrder } from './use-held-order';
 import { useLineDisruptions } from './use-line-disruptions';
 
@@ -52,7 +54,11 @@ export function DepartureList({
 }: DepartureListProps): ReactElement {
   const networkId = useNetworkId();
   const getLineDisruptions = useLineDisruptions();
-  const { rows, holdOrder, releaseOrder } = useHeldOrder(departures);
+  const [areMissedShown, setAreMissedShown] = useState(false);
+  const missedCount = countLeadingMissedDepartures(departures, now);
+  const { rows, holdOrder, releaseOrder } = useHeldOrder(
+    areMissedShown ? departures : departures.slice(missedCount),
+  );
   const [isPulled, setIsPulled] = useState(false);
 
   function refreshOnPull(): void {
@@ -67,30 +73,40 @@ export function DepartureList({
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={({ departureKey }) => departureKey}
-      renderItem={({ item }) => (
-        <DepartureRow
-          departure={item}
-          now={now}
-          hasStopName={stopId === undefined}
-          disruptions={getLineDisruptions(item.lineId)}
+    <>
+      {missedCount > 0 && (
+        <MissedDeparturesToggle
+          count={missedCount}
+          isExpanded={areMissedShown}
+          onPress={() => setAreMissedShown(!areMissedShown)}
         />
       )}
-      ItemSeparatorComponent={Divider}
-      ListFooterComponent={<ListFooter query={query} />}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      refreshing={isPulled}
-      onRefresh={query.isEnabled ? refreshOnPull : undefined}
-      onStartReached={() => dropLaterDeparturePages(networkId, stopId)}
-      onEndReached={fetchNextPage}
-      onTouchStart={holdOrder}
-      onTouchEnd={releaseOrder}
-      onTouchCancel={releaseOrder}
-      onScrollBeginDrag={holdOrder}
-      onScrollEndDrag={releaseOrder}
-    />
+      <FlashList
+        key={String(areMissedShown)}
+        data={rows}
+        keyExtractor={({ departureKey }) => departureKey}
+        renderItem={({ item }) => (
+          <DepartureRow
+            departure={item}
+            now={now}
+            hasStopName={stopId === undefined}
+            disruptions={getLineDisruptions(item.lineId)}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListFooterComponent={<ListFooter query={query} />}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        refreshing={isPulled}
+        onRefresh={query.isEnabled ? refreshOnPull : undefined}
+        onStartReached={() => dropLaterDeparturePages(networkId, stopId)}
+        onEndReached={fetchNextPage}
+        onTouchStart={holdOrder}
+        onTouchEnd={releaseOrder}
+        onTouchCancel={releaseOrder}
+        onScrollBeginDrag={holdOrder}
+        onScrollEndDrag={releaseOrder}
+      />
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { Icon } from '@/ui/icon';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { colors, MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
+import { colors, MIN_TARGET_SIZE, radii, spacing, toneColors } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { CallTime, Countdown } from './countdown';
@@ -21,6 +21,7 @@ import { useDepartureLabels } from './use-departure-labels';
 import type { LineDisruptions } from './use-line-disruptions';
 
 const DETAIL_ICON_SIZE = 14;
+const BADGE_COLUMN_WIDTH = 40;
 
 interface DepartureRowProps {
   departure: Departure;
@@ -38,13 +39,19 @@ function RowDetails({ departure, timing, hasStopName }: RowPartProps): ReactElem
   const t = useDepartureStrings();
   const { stopName, walkMin, airConditioned, cancelled } = departure;
   const walkColor = timing.isCatchable ? 'success' : 'textMuted';
+  const walk = walkMin === 0 ? t('atStop') : `${walkMin} ${t('minuteUnit')}`;
   return (
     <View style={styles.details}>
       {walkMin !== null && !cancelled && (
-        <View style={styles.detail}>
+        <View style={[styles.detail, styles.walk, timing.isCatchable && styles.catchable]}>
           <Icon name="walk" size={DETAIL_ICON_SIZE} color={colors[walkColor]} />
-          <Text variant="captionStrong" color={walkColor} style={styles.shrinking} isTabular>
-            {walkMin} {t('minuteUnit')} · {t(timing.isCatchable ? 'catchable' : 'notCatchable')}
+          <Text
+            variant={timing.isCatchable ? 'captionStrong' : 'caption'}
+            color={walkColor}
+            style={styles.shrinking}
+            isTabular
+          >
+            {walk} · {t(timing.isCatchable ? 'catchable' : 'notCatchable')}
           </Text>
         </View>
       )}
@@ -102,28 +109,37 @@ export function DepartureRow({
   const { formatSummary } = useDepartureLabels();
   const timing = getDepartureTiming(departure, now);
   const { departureKey, direction, missionCode, cancelled } = departure;
+  const isMuted = cancelled || timing.isCatchable === false;
   return (
-    <View style={styles.container}>
+    <View>
       <Touchable
         aria-label={formatSummary(departure, timing, disruptions)}
         feedback="highlight"
         onPress={() => router.push(`/departures/${departureKey}`)}
         style={styles.row}
       >
-        <View style={styles.badge}>
-          <MarkedLineBadge line={departure.line} disruptions={disruptions} />
+        <View style={styles.summary}>
+          <View style={styles.badge}>
+            <MarkedLineBadge line={departure.line} disruptions={disruptions} />
+          </View>
+          <View style={styles.body}>
+            <Text
+              variant={isMuted ? 'bodyLarge' : 'headline'}
+              color={isMuted ? 'textMuted' : 'text'}
+              numberOfLines={2}
+            >
+              {direction}
+              {missionCode !== null && (
+                <Text variant="captionStrong" color="textMuted">{`  ${missionCode}`}</Text>
+              )}
+            </Text>
+            <RowDetails departure={departure} timing={timing} hasStopName={hasStopName} />
+          </View>
+          <RowTime departure={departure} timing={timing} />
         </View>
-        <View style={styles.body}>
-          <Text variant="headline" color={cancelled ? 'textMuted' : 'text'} numberOfLines={2}>
-            {direction}
-            {missionCode !== null && (
-              <Text variant="captionStrong" color="textMuted">{`  ${missionCode}`}</Text>
-            )}
-          </Text>
-          <RowDetails departure={departure} timing={timing} hasStopName={hasStopName} />
+        <View style={styles.tags}>
           <DepartureTags departure={departure} />
         </View>
-        <RowTime departure={departure} timing={timing} />
       </Touchable>
       <View style={styles.bell}>
         {!cancelled && <DepartureBell departure={departure} variant="icon" />}
@@ -133,20 +149,33 @@ export function DepartureRow({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
-  row: {
-    flex: 1,
+  row: { paddingLeft: spacing.md, paddingVertical: spacing.md },
+  summary: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.md,
+    paddingRight: MIN_TARGET_SIZE + spacing.xs,
   },
-  badge: { minWidth: 40, alignItems: 'center', marginRight: spacing.xs },
+  badge: {
+    minWidth: BADGE_COLUMN_WIDTH,
+    alignItems: 'center',
+    marginRight: spacing.xs,
+    marginTop: spacing.xs,
+  },
+  // The tags run under the time and the bell, so that they fit on one line.
+  tags: { paddingLeft: BADGE_COLUMN_WIDTH + spacing.md, paddingRight: spacing.md },
+  walk: { paddingLeft: spacing.xxs, paddingRight: 6, paddingVertical: 1, borderRadius: radii.xs },
+  catchable: { backgroundColor: toneColors.success.background },
   body: { flex: 1, gap: spacing.xxs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: spacing.xxs,
+  },
   detail: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xxs },
   shrinking: { flexShrink: 1 },
   time: { alignItems: 'flex-end' },
-  bell: { minWidth: MIN_TARGET_SIZE, marginHorizontal: spacing.xxs },
+  bell: { position: 'absolute', top: spacing.md, right: spacing.xxs },
 });

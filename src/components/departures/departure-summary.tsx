@@ -21,6 +21,7 @@ interface DepartureSummaryProps {
 
 function WalkAdvice({ departure, timing }: DepartureSummaryProps): ReactElement | null {
   const t = useDepartureStrings();
+  const { formatWalk } = useDepartureLabels();
   const { walkMin, catchableUntil } = departure;
   if (walkMin === null || catchableUntil === null) {
     return null;
@@ -33,7 +34,7 @@ function WalkAdvice({ departure, timing }: DepartureSummaryProps): ReactElement 
     <View style={styles.walk}>
       <Icon name="walk" size={18} color={colors[color]} />
       <Text variant="label" color={color} style={styles.fill}>
-        {t('walk', { minutes: walkMin })} · {advice}
+        {formatWalk(walkMin)} · {advice}
       </Text>
     </View>
   );

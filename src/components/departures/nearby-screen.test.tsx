@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import type { Departure } from '@/api/departures';
 import { usePositionStore } from '@/stores/position-store';
 
+import { useCatchableFilterStore } from './catchable-filter-store';
 import { NearbyScreen } from './nearby-screen';
 import { usePickedStopStore } from './picked-stop-store';
 
@@ -36,7 +37,41 @@ function moveRider(lat: number) {
   act(() => usePositionStore.setState({ position }));
 }
 
-beforeEach(() => usePickedStopStore.setState({}, true));
+function renderMissedBuses() {
+  const missedBuses = ['1', '2', '3', '4'].map((departureKey) => ({
+    ...BUS,
+    departureKey,
+    walkMin: 12,
+    catchable: false,
+  }));
+  return renderNearby(buildDepartureList({ items: [...missedBuses, buildDeparture()] }));
+}
+
+beforeEach(() => {
+  usePickedStopStore.setState({}, true);
+  useCatchableFilterStore.setState({ isCatchableOnly: false });
+});
+
+it('starts the list at the first departure that the rider can reach', async () => {
+  await renderMissedBuses();
+
+  expect(await screen.findByRole('button', ROW)).toBeOnTheScreen();
+  expect(screen.queryByText('Cusset')).toBeNull();
+});
+
+it('shows the earlier departures on request', async () => {
+  const { user } = await renderMissedBuses();
+
+  await user.press(await screen.findByRole('button', { name: '4 départs trop justes à pied' }));
+
+  expect(await screen.findAllByText('Cusset')).toHaveLength(4);
+});
+
+it('says "Sur place" for a walk of 0 min', async () => {
+  await renderRow({ walkMin: 0 });
+
+  expect(await screen.findByText('Sur place · À temps')).toBeOnTheScreen();
+});
 
 it('reads a row as one sentence', async () => {
   await renderRow({ delayMin: 4, track: '2', shortTrain: true, airConditioned: true });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDepartures } from '@/api/departures';
+import { useCachedDepartures } from '@/api/departures';
 import { StopPicker } from '@/components/search/location-picker';
 import { useNow } from '@/hooks/use-now';
 import { usePosition } from '@/hooks/use-position';
@@ -27,7 +27,7 @@ export function NearbyScreen(): ReactElement {
   const pickedStop = usePickedStopStore((stops) => stops[networkId]);
   const isLocating = useIsLocating();
   const now = useNow();
-  const cachedDepartures = useDepartures({ isEnabled: false }).data?.pages[0]?.items ?? [];
+  const cachedDepartures = useCachedDepartures().data?.pages[0]?.items ?? [];
   // In a tunnel there is no fix, and the last list is more useful than a stop picker.
   const hasUsableCache =
     permission === 'granted' && cachedDepartures.some((item) => !hasDeparted(item, now));

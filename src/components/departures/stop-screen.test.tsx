@@ -38,6 +38,15 @@ it('gives no walking time to a stop across town', async () => {
   );
 });
 
+it('offers to switch network for a stop of another network', async () => {
+  await renderScreen(<StopScreen />, {
+    params: { stopId: 'nice-garibaldi' },
+    routes: { 'GET /stops/nice-garibaldi': buildStop({ id: 'nice-garibaldi', networkId: 'nice' }) },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Changer de réseau' })).toBeOnTheScreen();
+});
+
 it('opens a line of the stop', async () => {
   const { user } = await renderStop();
 

@@ -8,6 +8,7 @@ import { useLiveReports } from '@/api/reports';
 import type { Stop } from '@/api/schemas';
 import { useStop } from '@/api/stops';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { OtherNetworkBanner } from '@/components/common/other-network-banner';
 import { QueryView } from '@/components/common/query-view';
 import { FavoriteStopButton } from '@/components/favorites/favorite-buttons';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
@@ -23,7 +24,7 @@ import { useDepartureStrings } from './departures.i18n';
 import { StopLines } from './stop-lines';
 import { selectStopReports, StopReports } from './stop-reports';
 
-function StopActions({ stop: { id, name, lat, lng } }: { stop: Stop }): ReactElement {
+function StopActions({ stop: { id, name } }: { stop: Stop }): ReactElement {
   const t = useDepartureStrings();
   const requireSignIn = useRequireSignIn();
   return (
@@ -32,9 +33,7 @@ function StopActions({ stop: { id, name, lat, lng } }: { stop: Stop }): ReactEle
         label={t('goThere')}
         icon="directions"
         variant="secondary"
-        onPress={() =>
-          router.push({ pathname: '/journeys', params: { to: `${lat},${lng}`, toName: name } })
-        }
+        onPress={() => router.push({ pathname: '/journeys', params: { to: id, toName: name } })}
         style={styles.action}
       />
       <Button
@@ -78,10 +77,18 @@ export function StopScreen(): ReactElement {
   const query = useStop(stopId);
   const stop = query.data;
   const networkId = useNetworkId();
+  const isOnCurrentNetwork = stop?.networkId === networkId;
 
   function renderContent(): ReactElement {
-    if (stop) {
+    if (isOnCurrentNetwork) {
       return <StopContent key={stop.id} stop={stop} />;
+    }
+    if (stop) {
+      return (
+        <View style={styles.banner}>
+          <OtherNetworkBanner subject="stop" networkId={stop.networkId} />
+        </View>
+      );
     }
     if (hasErrorCode(query.error, 'NOT_FOUND')) {
       const action = { label: t('seeNearby'), onPress: () => router.dismissTo('/nearby') };
@@ -98,8 +105,8 @@ export function StopScreen(): ReactElement {
     <Page
       title={stop?.name ?? t('stopTitle')}
       backLabel={tCommon('back')}
-      action={stop?.networkId === networkId && <FavoriteStopButton stop={stop} />}
-      footer={stop && <StopActions stop={stop} />}
+      action={isOnCurrentNetwork && <FavoriteStopButton stop={stop} />}
+      footer={isOnCurrentNetwork && <StopActions stop={stop} />}
       isScrollable={false}
       isPadded={false}
     >
@@ -109,6 +116,7 @@ export function StopScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banner: { padding: spacing.lg },
   tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 
-import { useDepartures } from '@/api/departures';
+import { useCachedDepartures, useDepartures } from '@/api/departures';
 import type { Departure, DepartureFilters, DeparturePage, DeparturesQuery } from '@/api/departures';
 
 import { getDepartureTiming } from './departure-timing';
@@ -8,7 +8,7 @@ import { useWalkingTimes } from './use-walking-times';
 
 interface BoardDepartures {
   query: DeparturesQuery;
-  /** The query whose data is on screen: `query`, or the unfiltered one until `query` has data. */
+  /** The query whose data is on screen: `query`, or a cached one until `query` has data. */
   shownQuery: DeparturesQuery;
   departures: Departure[];
   firstDeparture: Departure | null;
@@ -34,8 +34,8 @@ export function useBoardDepartures(
   now: Date,
 ): BoardDepartures {
   const query = useDepartures({ stopId, filters, isEnabled: useIsFocused() });
-  const unfilteredQuery = useDepartures({ stopId, isEnabled: false });
-  const shownQuery = query.data ? query : unfilteredQuery;
+  const cachedQuery = useCachedDepartures(stopId);
+  const shownQuery = query.data ? query : cachedQuery;
   const pages = shownQuery.data?.pages ?? [];
   const firstPage = pages.at(0);
 

@@ -11,6 +11,8 @@ interface DepartureLabels {
   formatName: (departure: Departure) => string;
   /** "Retard 3 min", or undefined when on time. */
   formatDelay: (delayMin: number) => string | undefined;
+  /** "3 min à pied", or "Sur place" for 0. */
+  formatWalk: (walkMin: number) => string;
   /** Everything that a row shows, as one sentence for a screen reader. */
   formatSummary: (
     departure: Departure,
@@ -35,6 +37,10 @@ export function useDepartureLabels(): DepartureLabels {
     return t(delayMin > 0 ? 'late' : 'early', { minutes: Math.abs(delayMin) });
   }
 
+  function formatWalk(walkMin: number): string {
+    return walkMin === 0 ? t('atStop') : t('walk', { minutes: walkMin });
+  }
+
   function formatCountdown({ expectedAt }: Departure, timing: DepartureTiming): string {
     if (timing.hasDeparted) {
       return t('departed');
@@ -56,7 +62,7 @@ export function useDepartureLabels(): DepartureLabels {
       formatCountdown(departure, timing),
       t(timing.isLive ? 'live' : 'scheduled'),
       formatDelay(departure.delayMin),
-      walkMin !== null && t('walk', { minutes: walkMin }),
+      walkMin !== null && formatWalk(walkMin),
       timing.isCatchable !== null && t(timing.isCatchable ? 'catchable' : 'notCatchable'),
       track !== null && t('track', { track }),
       departure.shortTrain && t('shortTrain'),
@@ -72,5 +78,5 @@ export function useDepartureLabels(): DepartureLabels {
     return parts.filter(Boolean).join(', ');
   }
 
-  return { formatName, formatDelay, formatSummary };
+  return { formatName, formatDelay, formatWalk, formatSummary };
 }

@@ -17,10 +17,11 @@ import { EmptyState } from '@/ui/empty-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { radii, spacing } from '@/ui/tokens';
 
+import { groupJourneys } from './group-journeys';
+import { JourneyGroupCard } from './journey-group-card';
 import { LastJourney } from './journey-history';
 import { addRecentSearch, getRecentSearchKey, storeLastJourney } from './journey-history-store';
 import { openEndpointPicker, updateSearch } from './journey-navigation';
-import { JourneyOption } from './journey-option';
 import { toJourneyRequest } from './journey-search';
 import type { CompleteSearch } from './journey-search';
 import { useJourneyStrings } from './journeys.i18n';
@@ -144,12 +145,8 @@ export function JourneyResults({ search, onEditTime }: ResultsProps): ReactEleme
               <>
                 <StaleFeedBanner status={status} now={now} />
                 <BestOptionNotice best={best} start={start} />
-                {items.map((journey) => (
-                  <JourneyOption
-                    key={journey.id}
-                    journey={journey}
-                    onPress={() => openJourney(journey)}
-                  />
+                {groupJourneys(items).map((group) => (
+                  <JourneyGroupCard key={group.best.id} group={group} onOpen={openJourney} />
                 ))}
                 <DataStatusLine status={status} query={query} now={now} />
               </>

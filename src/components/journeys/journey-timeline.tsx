@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { listRideLegs } from '@/api/journeys';
 import type { Journey, RideLeg, WalkLeg } from '@/api/journeys';
 import { AlertBell } from '@/components/alerts/alert-bell';
+import type { Rail } from '@/components/common/timeline-track';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { formatTimeOfDay } from '@/lib/paris-time';
@@ -18,8 +19,7 @@ import { colors, spacing } from '@/ui/tokens';
 import type { CompleteSearch } from './journey-search';
 import { useJourneyStrings } from './journeys.i18n';
 import { RideStep } from './ride-step';
-import { PlaceRow, TimelineRow } from './timeline-row';
-import type { Rail } from './timeline-row';
+import { LocationRow, TimelineRow } from './timeline-row';
 import { countClockMinutes } from './update-journey';
 import { useJourneyLabels } from './use-journey-labels';
 
@@ -39,17 +39,22 @@ function WalkStep({ leg, nextLeg }: { leg: WalkLeg; nextLeg: Leg | undefined }):
   const waitMin = nextLeg
     ? countClockMinutes(leg.departureAt, nextLeg.departureAt) - leg.durationMin
     : 0;
-  const parts = [
-    t(isChange && nextLeg ? 'change' : 'walk', { duration: formatDuration(leg.durationMin) }),
-    waitMin > 0 && t('wait', { duration: formatDuration(waitMin) }),
-  ];
   return (
     <TimelineRow railAbove="walk">
       <View style={styles.walk}>
         <Icon name="walk" color={colors.textMuted} />
-        <Text color="textMuted" style={styles.walkText}>
-          {parts.filter(Boolean).join('\n')}
-        </Text>
+        <View style={styles.walkText}>
+          <Text color="textSecondary">
+            {t(isChange && nextLeg ? 'change' : 'walk', {
+              duration: formatDuration(leg.durationMin),
+            })}
+          </Text>
+          {waitMin > 0 && (
+            <Text variant="caption" color="textMuted">
+              {t('wait', { duration: formatDuration(waitMin) })}
+            </Text>
+          )}
+        </View>
       </View>
     </TimelineRow>
   );
@@ -97,25 +102,21 @@ export function JourneyTimeline(props: JourneyTimelineProps): ReactElement {
     <Card isPadded={false} style={styles.card}>
       {legs.map((leg, index) => (
         <Fragment key={index}>
-          <PlaceRow
+          <LocationRow
             name={leg.from.name ?? formatEndpoint(search.origin)}
             instant={leg.departureAt}
             railAbove={getRail(legs[index - 1])}
             railBelow={getRail(leg)}
+            action={hasBell && leg === firstRide && <FirstRideBell journey={journey} ride={leg} />}
           />
           {leg.kind === 'walk' ? (
             <WalkStep leg={leg} nextLeg={legs[index + 1]} />
           ) : (
-            <RideStep
-              leg={leg}
-              rail={getRail(leg)}
-              bell={hasBell && leg === firstRide && <FirstRideBell journey={journey} ride={leg} />}
-              onAvoid={() => onAvoidLine(leg.lineId)}
-            />
+            <RideStep leg={leg} rail={getRail(leg)} onAvoid={() => onAvoidLine(leg.lineId)} />
           )}
         </Fragment>
       ))}
-      <PlaceRow
+      <LocationRow
         name={lastLeg?.to.name ?? formatEndpoint(search.destination)}
         instant={journey.arrivalAt}
         railAbove={getRail(lastLeg)}

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RideLeg } from '@/api/journeys';
+import type { Rail } from '@/components/common/timeline-track';
 import { useLineLabels } from '@/components/common/use-line-labels';
 import { useDepartureStrings } from '@/components/departures/departures.i18n';
 import { useDepartureLabels } from '@/components/departures/use-departure-labels';
@@ -16,8 +17,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { useJourneyStrings } from './journeys.i18n';
 import { TagRow } from './tag-row';
-import { PlaceRow, TimelineRow } from './timeline-row';
-import type { Rail } from './timeline-row';
+import { LocationRow, TimelineRow } from './timeline-row';
 import { useDisruptionTags } from './use-disruption-tags';
 import type { TagContent } from './use-disruption-tags';
 import { useJourneyLabels } from './use-journey-labels';
@@ -25,7 +25,6 @@ import { useJourneyLabels } from './use-journey-labels';
 interface RideStepProps {
   leg: RideLeg;
   rail: Rail;
-  bell?: ReactNode;
   onAvoid: () => void;
 }
 
@@ -67,7 +66,7 @@ function RideLine({ leg }: { leg: RideLeg }): ReactElement {
 }
 
 /** What lies between the boarding stop and the alighting stop. */
-export function RideStep({ leg, rail, bell, onAvoid }: RideStepProps): ReactElement {
+export function RideStep({ leg, rail, onAvoid }: RideStepProps): ReactElement {
   const t = useJourneyStrings();
   const { formatDuration } = useFormatters();
   const { formatLineName } = useLineLabels();
@@ -82,10 +81,7 @@ export function RideStep({ leg, rail, bell, onAvoid }: RideStepProps): ReactElem
   return (
     <>
       <TimelineRow railAbove={rail}>
-        <View style={styles.header}>
-          <RideLine leg={leg} />
-          {bell}
-        </View>
+        <RideLine leg={leg} />
         <View style={styles.actions}>
           {isExpandable ? (
             <Touchable
@@ -116,7 +112,7 @@ export function RideStep({ leg, rail, bell, onAvoid }: RideStepProps): ReactElem
       </TimelineRow>
       {isExpanded &&
         intermediateStops.map(({ name, arrivalAt }, index) => (
-          <PlaceRow
+          <LocationRow
             key={index}
             name={name}
             instant={arrivalAt}
@@ -130,8 +126,7 @@ export function RideStep({ leg, rail, bell, onAvoid }: RideStepProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start' },
-  line: { flex: 1, justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  line: { justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   lineTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   direction: { flexShrink: 1 },
   actions: {

@@ -7,11 +7,13 @@ import type { Report, Schemas } from '@/api/schemas';
 import { useCommonStrings } from '@/components/common/common.i18n';
 import { LineBadgeList } from '@/components/common/line-badge-list';
 import { useLineLabels } from '@/components/common/use-line-labels';
+import { Icon } from '@/ui/icon';
 import { ReportTypeIcon } from '@/ui/report-type-icon';
 import { REPORT_TYPE_STYLES, REPORT_TYPES } from '@/ui/report-types';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { TRANSIT_MODE_ICONS } from '@/ui/transit-modes';
 
 import { isTerminus } from './diagram-layout';
 import type { DiagramRow } from './diagram-layout';
@@ -38,7 +40,11 @@ export function DiagramStop({ row, stop, color, reports }: DiagramStopProps): Re
   const busCount = connections.length - railConnections.length;
   // Many bus badges would bury the stop names and the rail interchanges.
   const areBusesCounted = busCount > MAX_BUS_BADGE_COUNT;
-  const drawnConnections = areBusesCounted ? railConnections : connections;
+  const listedConnections = areBusesCounted ? railConnections : connections;
+  // Several regional lines share the name "TER".
+  const drawnConnections = [
+    ...new Map(listedConnections.map((line) => [formatLineName(line), line])).values(),
+  ];
   const reportGroups = REPORT_TYPES.flatMap((type) => {
     const count = reports.filter((report) => report.type === type).length;
     const name = tCommon(`reportType.${type}`);
@@ -69,11 +75,6 @@ export function DiagramStop({ row, stop, color, reports }: DiagramStopProps): Re
             {stop.name}
           </Text>
           <LineBadgeList lines={drawnConnections} maxCount={MAX_BADGE_COUNT} />
-          {areBusesCounted && (
-            <Text variant="caption" color="textMuted">
-              {t('busCount', { count: busCount })}
-            </Text>
-          )}
         </View>
         {reportGroups.map(({ type, label }) => (
           <View key={type} style={styles.report}>
@@ -84,6 +85,14 @@ export function DiagramStop({ row, stop, color, reports }: DiagramStopProps): Re
           </View>
         ))}
       </View>
+      {areBusesCounted && (
+        <View style={styles.buses}>
+          <Icon name={TRANSIT_MODE_ICONS.bus} size={14} color={colors.textMuted} />
+          <Text variant="caption" color="textMuted" isTabular>
+            {busCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -97,6 +106,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+  },
+  buses: {
+    minWidth: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xxs,
+    paddingTop: spacing.lg,
   },
   name: { flexShrink: 1 },
   report: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

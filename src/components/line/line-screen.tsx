@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/api-error';
 import { useLineDetail, useLinesById } from '@/api/lines';
 import { useCommonStrings } from '@/components/common/common.i18n';
+import { OtherNetworkBanner } from '@/components/common/other-network-banner';
 import { useLineLabels } from '@/components/common/use-line-labels';
 import { FavoriteLineButton } from '@/components/favorites/favorite-buttons';
 import { LineStatusBanner } from '@/components/traffic/line-status-banner';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
-import { setNetworkId, useNetworkId } from '@/stores/preferences-store';
-import { Banner } from '@/ui/banner';
+import { useNetworkId } from '@/stores/preferences-store';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { LineBadge } from '@/ui/line-badge';
@@ -72,12 +72,7 @@ export function LineScreen(): ReactElement {
       }
     >
       {isOnOtherNetwork ? (
-        <Banner
-          tone="info"
-          title={t('otherNetworkTitle')}
-          message={t('otherNetworkMessage')}
-          action={{ label: t('switchNetwork'), onPress: () => setNetworkId(line.networkId) }}
-        />
+        <OtherNetworkBanner subject="line" networkId={line.networkId} />
       ) : (
         <>
           <LineStatusBanner lineId={lineId} />
