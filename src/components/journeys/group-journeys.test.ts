@@ -11,6 +11,14 @@ it('merges a later departure of the same route', () => {
   expect(groupJourneys([BEST, later])).toEqual([{ best: BEST, alternatives: [later] }]);
 });
 
+it('keeps the way round a disruption above the later departures of the disrupted route', () => {
+  const detour = { ...BEST, id: 'detour', avoidedLineIds: ['lyon-metro-a'] };
+
+  const groups = groupJourneys([BEST, detour, { ...BEST, id: 'later' }]);
+
+  expect(groups.map(({ best }) => best.id)).toEqual(['best', 'detour', 'later']);
+});
+
 it.each([
   ['takes another line', { legs: [buildRideLeg({ lineId: 'lyon-metro-d' })] }],
   ['meets planned works', { legs: [buildRideLeg({ disruptionSeverity: 'blocking' })] }],

@@ -23,12 +23,18 @@ function getRouteKey(journey: Journey): string {
 /** Merges the options that take the same route on the same day. `journeys` is best first. */
 export function groupJourneys(journeys: Journey[]): JourneyGroup[] {
   const groups: JourneyGroup[] = [];
+  // The way round a disrupted best option stays right under it, above that option's later times.
+  const [firstJourney, secondJourney] = journeys;
+  const hasDetour =
+    (secondJourney?.avoidedLineIds.length ?? 0) > (firstJourney?.avoidedLineIds.length ?? 0);
   for (const journey of journeys) {
-    const group = groups.find(
-      ({ best }) =>
-        getRouteKey(best) === getRouteKey(journey) &&
-        countDaysBetween(best.departureAt, journey.departureAt) === 0,
-    );
+    const group = groups
+      .slice(hasDetour ? 1 : 0)
+      .find(
+        ({ best }) =>
+          getRouteKey(best) === getRouteKey(journey) &&
+          countDaysBetween(best.departureAt, journey.departureAt) === 0,
+      );
     if (group) {
       group.alternatives.push(journey);
     } else {
