@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { subSeconds } from 'date-fns';
 
 import type { Schemas } from '@/api/schemas';
@@ -54,6 +56,7 @@ test('check 6: a departure in 4 min at a stop 7 min away is not catchable', asyn
     '/departures?network=lyon&stopId=lyon-vaulx-en-velin-la-soie',
   );
   const departure = items.filter(({ cancelled }) => !cancelled)[2];
+  assert(departure);
   await api.setClock(subSeconds(departure.expectedAt, 299).toISOString());
 
   const { page } = await openRider({ position: NORTH_OF_LA_SOIE, path: '/nearby' });
