@@ -105,7 +105,7 @@ test('offline queue', async ({ api, openRider }) => {
 test('report detail', async ({ api, openRider }) => {
   const { items } = await api.get<Schemas['ReportList']>('/reports?network=lyon');
   const report = items.find(({ commentCount }) => commentCount === 4);
-  const email = await createNamedAccount(api, 'Correspondance');
+  const email = await createNamedAccount(api, 'Voiture de Tête');
   const rider = await openRider({ email, path: `/reports/${report?.id}` });
   const { page } = rider;
   await expect(page.getByText(/^Je confirme/)).toBeVisible();
@@ -132,7 +132,7 @@ test('report detail', async ({ api, openRider }) => {
 });
 
 test('own report', async ({ api, openRider }) => {
-  const email = await createNamedAccount(api, 'Quai Numéro Deux');
+  const email = await createNamedAccount(api, 'Terminus Nord');
   const rider = await openRider({ position: NEAR_BELLECOUR, email });
   const { page } = rider;
   await pressAndHold((await openReportSheet(page)).getByRole('radio', { name: 'Anomalie' }));
