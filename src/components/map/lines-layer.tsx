@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLineGeometries } from '@/api/lines';
-import type { Line, NetworkId } from '@/api/schemas';
+import type { Line, Report } from '@/api/schemas';
 import { useStatusLayer } from '@/components/traffic/status-layer-store';
 import { STATUS_STYLES } from '@/components/traffic/status-styles';
 import type { LineStroke } from '@/components/traffic/status-styles';
@@ -38,20 +38,22 @@ function getLineStroke(mode: Line['mode'], color: string): LineStroke {
 interface LinesLayerProps {
   /** An integer, so that a pan redraws no polyline. */
   zoomLevel: number;
-  /** The default is the current network. */
-  networkId?: NetworkId;
+  /** Highlights this report's lines in their own colours, whatever the map's filters and layer. */
+  report?: Pick<Report, 'networkId' | 'lineIds'>;
 }
 
-export function LinesLayer({ zoomLevel, networkId }: LinesLayerProps): ReactElement[] {
+export function LinesLayer({ zoomLevel, report }: LinesLayerProps): ReactElement[] {
   const { Polyline } = useServices().map;
-  const { lineIds } = useReportFilters();
+  const filters = useReportFilters();
+  const { lineIds } = report ?? filters;
   const statusLayer = useStatusLayer();
-  const paths = buildLinePaths(useLineGeometries(networkId).data ?? []);
+  const hasStatusColors = statusLayer.isVisible && report === undefined;
+  const paths = buildLinePaths(useLineGeometries(report?.networkId).data ?? []);
   const width = WIDTH_STEPS.find(({ minZoom }) => zoomLevel >= minZoom)?.width ?? MIN_WIDTH;
 
   return paths.map(({ key, lineId, mode, color, coordinates }) => {
     const isDimmed = lineIds.length > 0 && !lineIds.includes(lineId);
-    const { strokeColor, strokeRatio, zIndex } = statusLayer.isVisible
+    const { strokeColor, strokeRatio, zIndex } = hasStatusColors
       ? STATUS_STYLES[statusLayer.getStatus(lineId).status]
       : getLineStroke(mode, color);
     return (

@@ -64,14 +64,12 @@ interface ReportCardProps extends LifetimeProps {
 
 export function ReportCard({ report, isActive, now, children }: ReportCardProps): ReactElement {
   const t = useReportDetailStrings();
-  const { networkId, type, lat, lng, note, thankCount } = report;
+  const { lat, lng, note, thankCount } = report;
   const detail = 'author' in report ? report : undefined;
   const riderCount = detail?.confirmingRiderCount ?? 0;
   return (
     <View style={styles.card}>
-      {lat !== null && lng !== null && (
-        <ReportMapPreview networkId={networkId} type={type} lat={lat} lng={lng} />
-      )}
+      {lat !== null && lng !== null && <ReportMapPreview report={report} lat={lat} lng={lng} />}
       <View style={styles.body}>
         <ReportLinks report={report} now={now} />
         {note !== null && (

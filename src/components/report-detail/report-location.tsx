@@ -9,6 +9,7 @@ import { LinesLayer } from '@/components/map/lines-layer';
 import { MapCanvas } from '@/components/map/map-canvas';
 import { useReportSummary } from '@/components/map/use-report-summary';
 import type { ReportSubject } from '@/components/map/use-report-summary';
+import type { Coordinates } from '@/lib/geo';
 import { Icon } from '@/ui/icon';
 import { LineBadge } from '@/ui/line-badge';
 import { REPORT_MARKER_IMAGES } from '@/ui/marker-images';
@@ -18,20 +19,19 @@ import { Touchable } from '@/ui/touchable';
 
 const PREVIEW_ZOOM = 15;
 
-export function ReportMapPreview({
-  networkId,
-  type,
-  lat,
-  lng,
-}: Pick<Report, 'networkId' | 'type' | 'lat' | 'lng'>): ReactElement {
+interface ReportMapPreviewProps extends Coordinates {
+  report: Pick<Report, 'networkId' | 'type' | 'lineIds'>;
+}
+
+export function ReportMapPreview({ report, lat, lng }: ReportMapPreviewProps): ReactElement {
   return (
     <View aria-hidden style={styles.preview}>
       <MapCanvas target={{ center: { lat, lng }, zoom: PREVIEW_ZOOM }} isInteractive={false}>
-        <LinesLayer zoomLevel={PREVIEW_ZOOM} networkId={networkId} />
+        <LinesLayer zoomLevel={PREVIEW_ZOOM} report={report} />
         <ImageMarker
           lat={lat}
           lng={lng}
-          image={REPORT_MARKER_IMAGES[type]}
+          image={REPORT_MARKER_IMAGES[report.type]}
           label=""
           zIndex={MARKER_Z_INDEXES.report}
         />
