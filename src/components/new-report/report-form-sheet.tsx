@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSimilarReports } from '@/api/report-detail';
+import { DraftSheet } from '@/components/common/draft-sheet';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
@@ -15,7 +16,6 @@ import { FixBanner } from './fix-banner';
 import { LineToggles } from './line-toggles';
 import { useNewReportStrings } from './new-report.i18n';
 import { isNoteValid, NoteField } from './note-field';
-import { NoteSheet } from './note-sheet';
 import { SendControls } from './send-controls';
 import { SimilarReportOffer } from './similar-report-offer';
 import { StopChoices } from './stop-choices';
@@ -63,10 +63,11 @@ export function ReportFormSheet({ onDone }: ReportFormSheetProps): ReactElement 
   }
 
   return (
-    <NoteSheet
+    <DraftSheet
       title={t('title')}
       subtitle={t('longPressHint')}
-      hasUnsavedNote={note.trim() !== ''}
+      discardTitle={t('discardTitle')}
+      hasUnsavedText={note.trim() !== ''}
       footer={
         <>
           <FixBanner fix={fix} />
@@ -116,7 +117,7 @@ export function ReportFormSheet({ onDone }: ReportFormSheetProps): ReactElement 
           </Text>
         </View>
       </View>
-    </NoteSheet>
+    </DraftSheet>
   );
 }
 

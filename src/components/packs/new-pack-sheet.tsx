@@ -4,24 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '@/api/api-error';
 import { MAX_PACK_NAME_LENGTH, useCreatePack } from '@/api/packs';
-import { useCommonStrings } from '@/components/common/common.i18n';
-import { DiscardDialog } from '@/components/common/discard-dialog';
+import { DraftSheet } from '@/components/common/draft-sheet';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { Button } from '@/ui/button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { navigateBack } from '@/ui/navigate-back';
-import { Sheet, SheetTextField } from '@/ui/sheet';
+import { SheetTextField } from '@/ui/sheet';
 
 import { PackEmblem } from './pack-emblem';
 import { usePackStrings } from './packs.i18n';
 
 export function NewPackSheet(): ReactElement {
   const t = usePackStrings();
-  const tCommon = useCommonStrings();
   const getErrorMessage = useErrorMessage();
   const { name: initialText = '' } = useLocalSearchParams<{ name?: string }>();
   const [text, setText] = useState(initialText);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { mutate: createPack, reset, error, isPending } = useCreatePack();
   const name = text.trim().replaceAll(/\s+/g, ' ');
   const errorMessage = hasErrorCode(error, 'INVALID_REQUEST')
@@ -41,10 +38,10 @@ export function NewPackSheet(): ReactElement {
   }
 
   return (
-    <Sheet
+    <DraftSheet
       title={t('create')}
-      closeLabel={tCommon('close')}
-      onCloseRequest={text === initialText ? undefined : () => setIsConfirmingDiscard(true)}
+      discardTitle={t('discardTitle')}
+      hasUnsavedText={text !== initialText}
       footer={<Button label={t('confirmCreate')} isLoading={isPending} onPress={submitName} />}
     >
       <View style={styles.emblem}>
@@ -64,12 +61,7 @@ export function NewPackSheet(): ReactElement {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        title={t('discardTitle')}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </DraftSheet>
   );
 }
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useReportDetail, useUpdateNote } from '@/api/report-detail';
+import { DraftSheet } from '@/components/common/draft-sheet';
 import { QueryView } from '@/components/common/query-view';
 import { isNoteValid, NoteField } from '@/components/new-report/note-field';
-import { NoteSheet } from '@/components/new-report/note-sheet';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -24,9 +24,10 @@ export function EditNoteSheet(): ReactElement {
   const note = editedNote ?? savedNote;
 
   return (
-    <NoteSheet
+    <DraftSheet
       title={t('editNote')}
-      hasUnsavedNote={note !== savedNote}
+      discardTitle={t('discardTitle')}
+      hasUnsavedText={note !== savedNote}
       footer={
         <>
           {update.isError && <Banner tone="danger" message={getErrorMessage(update.error)} />}
@@ -42,6 +43,6 @@ export function EditNoteSheet(): ReactElement {
       <QueryView query={query} isCompact>
         {({ type }) => <NoteField type={type} note={note} isSubmitted onChange={setEditedNote} />}
       </QueryView>
-    </NoteSheet>
+    </DraftSheet>
   );
 }

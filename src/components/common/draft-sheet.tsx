@@ -1,32 +1,35 @@
 import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useCommonStrings } from '@/components/common/common.i18n';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { navigateBack } from '@/ui/navigate-back';
 import { Sheet } from '@/ui/sheet';
 
-import { useNewReportStrings } from './new-report.i18n';
+import { useCommonStrings } from './common.i18n';
 
-type NoteSheetProps = Omit<ComponentProps<typeof Sheet>, 'closeLabel'> & {
-  hasUnsavedNote: boolean;
+type DraftSheetProps = Omit<ComponentProps<typeof Sheet>, 'closeLabel'> & {
+  hasUnsavedText: boolean;
+  discardTitle: string;
 };
 
-/** A sheet that asks before it discards a typed note. */
-export function NoteSheet({ hasUnsavedNote, ...sheetProps }: NoteSheetProps): ReactElement {
-  const t = useNewReportStrings();
-  const tCommon = useCommonStrings();
+/** A sheet that asks before it discards typed text. */
+export function DraftSheet({
+  hasUnsavedText,
+  discardTitle,
+  ...sheetProps
+}: DraftSheetProps): ReactElement {
+  const t = useCommonStrings();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Sheet
         {...sheetProps}
-        closeLabel={tCommon('close')}
-        onCloseRequest={hasUnsavedNote ? () => setIsConfirming(true) : undefined}
+        closeLabel={t('close')}
+        onCloseRequest={hasUnsavedText ? () => setIsConfirming(true) : undefined}
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title={t('discardTitle')}
+        title={discardTitle}
         confirmLabel={t('discard')}
         cancelLabel={t('keepEditing')}
         isDestructive
