@@ -9,3 +9,7 @@ export function exitWithError(error: unknown): never {
   console.error(error instanceof OperatorError ? error.message : serializeError(error));
   process.exit(1);
 }
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -32,3 +32,6 @@ export function createListSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodOptional<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().optional() });
 }
+
+/** A query parameter that holds a list. Pipe it into the schema of that list. */
+export const CommaSeparatedSchema = z.string().transform((text) => text.split(',').filter(Boolean));

@@ -16,3 +16,19 @@ export async function forEachInTimeSlices<Item>(
     }
   }
 }
+
+let lastSlice = Promise.resolve();
+
+/**
+ * Resolves in a later turn of the event loop. Callers get one turn each, in order, so however many
+ * searches are in progress, other requests and report streams wait for one slice at most.
+ */
+export function waitForTimeSlice(): Promise<void> {
+  lastSlice = lastSlice.then(() => yieldToEventLoop());
+  return lastSlice;
+}
+
+export async function runInNextTimeSlice<Result>(compute: () => Result): Promise<Result> {
+  await waitForTimeSlice();
+  return compute();
+}

@@ -1,8 +1,8 @@
 /** Bounds the duration of a statement, which must stay under the connection's timeout. */
 const BATCH_SIZE = 2000;
 
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+export function splitIntoBatches<Item>(items: Item[], batchSize = BATCH_SIZE): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, lt } from 'drizzle-orm';
 
+import { createPage, type Page } from '../../common/page.js';
 import type { CoreContext } from '../../context.js';
 import { reports } from '../../db/schema/reports.js';
 import { REPORT_WITH_LINES_COLUMNS, serializeReport } from '../reports/report-queries.js';
@@ -12,7 +13,7 @@ export async function listOwnReports(
   { db, clock }: CoreContext,
   userId: string,
   cursor: string | undefined,
-): Promise<{ items: Report[]; nextCursor?: string }> {
+): Promise<Page<Report>> {
   const isAfterCursor = cursor === undefined ? undefined : lt(reports.receivedAt, new Date(cursor));
   const rows = await db
     .select(REPORT_WITH_LINES_COLUMNS)
@@ -20,8 +21,10 @@ export async function listOwnReports(
     .where(and(eq(reports.userId, userId), isNull(reports.deletedAt), isAfterCursor))
     .orderBy(desc(reports.receivedAt))
     .limit(PAGE_SIZE + 1);
-  return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => serializeReport(row, clock.getNow())),
-    nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].receivedAt.toISOString() : undefined,
-  };
+  return createPage(
+    rows,
+    PAGE_SIZE,
+    (row) => serializeReport(row, clock.getNow()),
+    (row) => row.receivedAt.toISOString(),
+  );
 }

@@ -21,7 +21,7 @@ const BadgeProgressSchema = z
     progress: z.int(),
     target: z.int(),
     earnedAt: InstantSchema.nullable(),
-    isNew: z.boolean().openapi({ description: 'Earned and not yet acknowledged' }),
+    isNew: z.boolean().describe('Earned and not yet acknowledged'),
   })
   .openapi('BadgeProgress');
 

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { IdSchema, InstantSchema } from '../../common/schemas.js';
-import { AuthorSchema } from '../reports/report-schemas.js';
+import { AuthorSchema } from '../users/user-schemas.js';
 
 const BlockSchema = z
   .object({ id: IdSchema, author: AuthorSchema, createdAt: InstantSchema })

@@ -11,13 +11,14 @@ import { users } from '../../db/schema/users.js';
 import { changeItem } from '../moderation/moderated-items.js';
 import type { ItemReference } from '../moderation/moderation-schemas.js';
 import { assertReportNotHidden } from '../reports/report-queries.js';
+import { PROFILE_COLUMNS, serializeAuthor } from '../users/authors.js';
 import type { BlockList } from './block-schemas.js';
 
 const BLOCK_RATE_LIMIT: RateLimit = { name: 'blocks', maxCount: 30, windowS: 3600 };
 
 export async function listBlocks({ db, clock }: CoreContext, userId: string): Promise<BlockList> {
   const rows = await db
-    .select({ block: blocks, displayName: users.displayName, mascotId: users.mascotId })
+    .select({ block: blocks, profile: PROFILE_COLUMNS })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedUserId))
     .where(eq(blocks.userId, userId))
@@ -35,9 +36,9 @@ export async function listBlocks({ db, clock }: CoreContext, userId: string): Pr
     // Any other order could group the anonymous reports with their author's named ones.
     .orderBy(reports.id);
   return {
-    items: rows.map(({ block, ...profile }) => ({
+    items: rows.map(({ block, profile }) => ({
       id: block.id,
-      author: block.isNamed ? { kind: 'named', ...profile } : { kind: 'anonymous' },
+      author: serializeAuthor(profile, block.isNamed),
       createdAt: block.createdAt.toISOString(),
     })),
     reportIds: coveredReports.map((report) => report.id),

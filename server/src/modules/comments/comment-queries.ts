@@ -3,13 +3,12 @@ import { and, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-o
 import type { CoreContext } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import { type CommentRow, comments } from '../../db/schema/comments.js';
-import { type UserRow, users } from '../../db/schema/users.js';
+import { users } from '../../db/schema/users.js';
 import { listBlockedCommenterIds } from '../blocks/block-queries.js';
 import { getVisibleReport } from '../reports/report-queries.js';
-import type { Author } from '../reports/report-schemas.js';
+import { type Profile, PROFILE_COLUMNS, serializeAuthor } from '../users/authors.js';
 import type { Comment } from './comment-schemas.js';
 
-type Profile = Pick<UserRow, 'displayName' | 'mascotId'>;
 type CommentWithProfile = CommentRow & { profile: Profile | null };
 
 export const IS_VISIBLE_COMMENT = and(isNotNull(comments.text), isNull(comments.hiddenAt));
@@ -38,13 +37,6 @@ export function countVisibleComments(executor: Executor, reportId: string): Prom
   return executor.$count(comments, and(eq(comments.reportId, reportId), IS_VISIBLE_COMMENT));
 }
 
-function getAuthor(profile: Profile | null, isReadable: boolean): Author {
-  if (profile === null) {
-    return { kind: 'deleted' };
-  }
-  return isReadable ? { kind: 'named', ...profile } : { kind: 'anonymous' };
-}
-
 function serializeComment(
   comment: CommentWithProfile,
   viewerId: string | undefined,
@@ -60,7 +52,7 @@ function serializeComment(
     kind: getCommentKind(comment),
     status,
     text: isReadable ? comment.text : null,
-    author: getAuthor(comment.profile, isReadable),
+    author: serializeAuthor(comment.profile, isReadable),
     isOwn,
     createdAt: comment.createdAt.toISOString(),
   };
@@ -75,7 +67,7 @@ export async function readComments(
   const rows = await db
     .select({
       ...getTableColumns(comments),
-      profile: { displayName: users.displayName, mascotId: users.mascotId },
+      profile: PROFILE_COLUMNS,
     })
     .from(comments)
     .leftJoin(users, eq(users.id, comments.userId))

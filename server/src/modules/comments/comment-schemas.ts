@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { createTextSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
-import { AuthorSchema } from '../reports/report-schemas.js';
+import { AuthorSchema } from '../users/user-schemas.js';
 
 export const CommentKindSchema = z.enum(['detail', 'reply']);
 

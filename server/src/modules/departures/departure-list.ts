@@ -1,11 +1,12 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { ApiError } from '../../common/api-error.js';
+import { readOptionalPoint } from '../../common/geo-schemas.js';
 import type { Point } from '../../common/geo.js';
 import type { CoreContext } from '../../context.js';
 import { type Mode, MODES } from '../networks/network-registry.js';
 import { type Call, getExpectedDepartureMs, isCallSkipped } from '../realtime/dated-trip.js';
-import { findStation } from '../timetables/timetable-queries.js';
+import { resolveStation } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
 import {
   type DepartureArea,
@@ -16,7 +17,7 @@ import {
   listAreaCalls,
 } from './departure-area.js';
 import { type DepartureSnapshot, getDepartureSnapshot } from './departure-snapshot.js';
-import { type DepartureList, type DepartureQuery, readOrigin } from './departures-schemas.js';
+import type { DepartureList, DepartureQuery } from './departures-schemas.js';
 import { isCatchable, toDeparture, toDepartureStatus } from './to-departure.js';
 
 const LIST_SPAN_MS = millisecondsInHour;
@@ -27,13 +28,11 @@ const DUE_GRACE_MS = 30_000;
 
 function getArea(
   snapshot: DepartureSnapshot,
-  { stopId, network }: DepartureQuery,
+  { stopId }: DepartureQuery,
   origin?: Point,
 ): DepartureArea {
   if (stopId !== undefined) {
-    const station = findStation(snapshot.timetable, stopId);
-    if (station) return getStationArea(snapshot, station);
-    throw new ApiError('UNKNOWN_STOP', `stopId ${stopId} is not a stop of network ${network}`);
+    return getStationArea(snapshot, resolveStation(snapshot.timetable, stopId));
   }
   if (origin) return getNearbyArea(snapshot, origin);
   throw new ApiError('INVALID_REQUEST', 'query: expected stopId, or lat and lng');
@@ -86,7 +85,7 @@ export function listDepartures(context: CoreContext, query: DepartureQuery): Dep
   const snapshot = getDepartureSnapshot(context, query.network);
   const { timetable } = snapshot;
   const nowMs = snapshot.now.getTime();
-  const origin = readOrigin(query);
+  const origin = readOptionalPoint(query);
   const wholeArea = getArea(snapshot, query, origin);
   const area = filterAreaByLine(
     wholeArea,

@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
+import { OptionalPointQuerySchema, readOptionalPoint } from '../../common/geo-schemas.js';
 import { createRouter, describeJson, ERROR_RESPONSES } from '../../common/router.js';
 import { DepartureKeySchema } from './departure-key.js';
 import { listDepartures } from './departure-list.js';
@@ -8,8 +9,6 @@ import {
   DepartureDetailSchema,
   DepartureListSchema,
   DepartureQuerySchema,
-  OriginQuerySchema,
-  readOrigin,
 } from './departures-schemas.js';
 
 export const departureRoutes = createRouter()
@@ -32,14 +31,17 @@ export const departureRoutes = createRouter()
     createRoute({
       method: 'get',
       path: '/departures/{departureKey}',
-      request: { params: z.object({ departureKey: DepartureKeySchema }), query: OriginQuerySchema },
+      request: {
+        params: z.object({ departureKey: DepartureKeySchema }),
+        query: OptionalPointQuerySchema,
+      },
       responses: {
         200: describeJson(DepartureDetailSchema, 'One departure with its remaining stops'),
         ...ERROR_RESPONSES,
       },
     }),
     (c) => {
-      const origin = readOrigin(c.req.valid('query'));
+      const origin = readOptionalPoint(c.req.valid('query'));
       return c.json(
         getDepartureDetail(c.var.context, c.req.valid('param').departureKey, origin),
         200,

@@ -1,8 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
-import { LatitudeParamSchema, LongitudeParamSchema } from '../../common/geo-schemas.js';
-import type { Point } from '../../common/geo.js';
-import { createListSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
+import { OptionalPointQuerySchema } from '../../common/geo-schemas.js';
+import {
+  CommaSeparatedSchema,
+  createListSchema,
+  IdSchema,
+  InstantSchema,
+} from '../../common/schemas.js';
 import { ModeSchema, NetworkIdSchema } from '../networks/network-registry.js';
 import { DepartureKeySchema } from './departure-key.js';
 
@@ -46,25 +50,10 @@ export const DepartureStatusSchema = z
   .openapi('DepartureStatus');
 export type DepartureStatus = z.infer<typeof DepartureStatusSchema>;
 
-export const OriginQuerySchema = z
-  .object({ lat: LatitudeParamSchema, lng: LongitudeParamSchema })
-  .partial()
-  .refine(
-    ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-    'expected both lat and lng, or neither',
-  );
-
-export function readOrigin({ lat, lng }: Partial<Point>): Point | undefined {
-  return lat === undefined || lng === undefined ? undefined : { lat, lng };
-}
-
-export const DepartureQuerySchema = OriginQuerySchema.safeExtend({
+export const DepartureQuerySchema = OptionalPointQuerySchema.safeExtend({
   network: NetworkIdSchema,
   stopId: IdSchema.optional(),
-  modes: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(ModeSchema))
+  modes: CommaSeparatedSchema.pipe(z.array(ModeSchema).min(1))
     .optional()
     .describe('Comma-separated'),
   catchableOnly: z.stringbool().optional(),

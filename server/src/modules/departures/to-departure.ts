@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { computeDistanceM, type Point } from '../../common/geo.js';
 import { computeWalkMin } from '../../common/walking.js';
-import type { Mode } from '../networks/network-registry.js';
+import { isTrainMode } from '../networks/network-registry.js';
 import {
   type Call,
   getCallPlatformIndex,
@@ -18,9 +18,6 @@ import type { Timetable } from '../timetables/timetable.js';
 import { createDepartureKey } from './departure-key.js';
 import { type DepartureSnapshot, MAX_LIVE_AGE_MS } from './departure-snapshot.js';
 import type { Departure, DepartureCall, DepartureStatus } from './departures-schemas.js';
-
-/** The modes whose GTFS `platform_code` is a track number. */
-const TRAIN_MODES: Mode[] = ['rer', 'transilien'];
 
 type CallTimes = Pick<Departure, 'scheduledAt' | 'expectedAt' | 'delayMin'>;
 
@@ -81,7 +78,8 @@ export function toDeparture(snapshot: DepartureSnapshot, call: Call, origin?: Po
     missionCode: pattern.missionCode,
     ...toCallTimes(getScheduledDepartureMs(call), getExpectedDepartureMs(call)),
     cancelled: isCallSkipped(call),
-    track: state?.tracks[call.position] ?? (TRAIN_MODES.includes(mode) ? platform.code : null),
+    // Only for trains is the GTFS `platform_code` a track number.
+    track: state?.tracks[call.position] ?? (isTrainMode(mode) ? platform.code : null),
     shortTrain: state?.isShortTrain ?? false,
     airConditioned: state?.isAirConditioned ?? airConditioning.get(lineId),
     liveUntil: getLiveUntil(call),

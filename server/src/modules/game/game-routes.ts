@@ -1,9 +1,9 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute } from '@hono/zod-openapi';
 
 import { createRouter, describeBody, describeJson, ERROR_RESPONSES } from '../../common/router.js';
 import { createListSchema } from '../../common/schemas.js';
 import { OPTIONALLY_SIGNED_IN, SIGNED_IN } from '../auth/access.js';
-import { NetworkIdSchema } from '../networks/network-registry.js';
+import { NetworkQuerySchema } from '../networks/network-schemas.js';
 import { claimDailyBonus } from './daily-bonus.js';
 import {
   DailyBonusSchema,
@@ -20,8 +20,6 @@ import { getGame } from './game-service.js';
 import { getHallOfShame } from './hall-of-shame.js';
 import { getLeaderboards, listMonthWinners } from './leaderboards.js';
 import { listRecentStakes, placeStake } from './stake-service.js';
-
-const NetworkQuerySchema = z.object({ network: NetworkIdSchema });
 
 export const gameRoutes = createRouter();
 

@@ -41,7 +41,7 @@ const CandidateSchema = z
     recentScore: z.int(),
     recentWinCount: z.int(),
     poolFleez: z.int(),
-    score: z.int().nullable().openapi({ description: 'Null while the prediction is open' }),
+    score: z.int().nullable().describe('Null while the prediction is open'),
   })
   .openapi('Candidate');
 
@@ -56,7 +56,7 @@ const PredictionSchema = z
     candidateLineIds: z.array(IdSchema),
     candidates: z
       .array(CandidateSchema)
-      .openapi({ description: 'In the order of the standings once the prediction is closed' }),
+      .describe('In the order of the standings once the prediction is closed'),
     winningLineId: IdSchema.nullable(),
     totalPoolFleez: z.int(),
     stakeCount: z.int(),
@@ -76,7 +76,7 @@ export const GameSchema = z
 
 export const DailyBonusSchema = z
   .object({
-    grantedFleez: z.int().openapi({ description: '0 on the sign-up day and on a repeated call' }),
+    grantedFleez: z.int().describe('0 on the sign-up day and on a repeated call'),
     fleezBalance: z.int(),
     streakDayCount: z.int(),
   })
@@ -90,7 +90,7 @@ export const LeaderboardsSchema = z
     endsAt: InstantSchema,
     users: z.array(RankedPlayerSchema),
     packs: z.array(RankedPackSchema),
-    myRank: z.int().nullable().openapi({ description: 'Null without a crown this month' }),
+    myRank: z.int().nullable().describe('Null without a crown this month'),
   })
   .openapi('Leaderboards');
 
@@ -99,7 +99,7 @@ export const MonthWinnersSchema = z
     month: MonthSchema,
     users: z.array(
       z.object({
-        displayName: z.string().nullable().openapi({ description: 'Null for a deleted account' }),
+        displayName: z.string().nullable().describe('Null for a deleted account'),
         mascotId: z.union([MascotIdSchema, z.null()]),
         crowns: z.int(),
       }),
@@ -121,9 +121,9 @@ const ShameEntrySchema = z
 
 export const HallOfShameSchema = z
   .object({
-    month: MonthSchema.nullable().openapi({ description: 'Null before the first publication' }),
+    month: MonthSchema.nullable().describe('Null before the first publication'),
     items: z.array(ShameEntrySchema),
-    publishedMonths: z.array(MonthSchema).openapi({ description: 'Newest first' }),
+    publishedMonths: z.array(MonthSchema).describe('Newest first'),
   })
   .openapi('HallOfShame');
 

@@ -1,11 +1,12 @@
 import { desc, eq, gt, gte } from 'drizzle-orm';
 
+import { groupBy } from '../../common/collections.js';
 import type { CoreContext } from '../../context.js';
 import { monthlyWinners } from '../../db/schema/game.js';
 import { type UserRow, users } from '../../db/schema/users.js';
 import { listLeadingPacks, PLAYER_COLUMNS } from '../packs/pack-queries.js';
 import { assignRanks, findRank } from '../packs/ranks.js';
-import { groupBy } from '../timetables/collections.js';
+import { PROFILE_COLUMNS } from '../users/authors.js';
 import { addMonthsToMonth, getMonthEndsAt, getScoringMonth } from './game-calendar.js';
 import type { Leaderboards, MonthWinners } from './game-schemas.js';
 
@@ -37,7 +38,7 @@ export async function getLeaderboards(
 export async function listMonthWinners({ db, clock }: CoreContext): Promise<MonthWinners[]> {
   const firstMonth = addMonthsToMonth(getScoringMonth(clock.getNow()), -WINNER_HISTORY_MONTH_COUNT);
   const rows = await db
-    .select({ winner: monthlyWinners, displayName: users.displayName, mascotId: users.mascotId })
+    .select({ winner: monthlyWinners, ...PROFILE_COLUMNS })
     .from(monthlyWinners)
     .leftJoin(users, eq(users.id, monthlyWinners.userId))
     .where(gte(monthlyWinners.month, firstMonth))

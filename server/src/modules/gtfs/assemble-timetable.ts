@@ -1,8 +1,8 @@
+import { groupBy } from '../../common/collections.js';
 import { listLineBranches } from '../lines/line-branches.js';
 import { buildLinePaths } from '../lines/line-paths.js';
 import { buildTrainTracks } from '../lines/train-tracks.js';
 import type { NetworkId } from '../networks/network-registry.js';
-import { groupBy } from '../timetables/collections.js';
 import { listLineStationIndexes } from '../timetables/timetable-queries.js';
 import type { Line, Pattern, TimetableData } from '../timetables/timetable.js';
 import { buildStations, type StationTables } from './build-stations.js';

@@ -1,4 +1,5 @@
 import { computeSha256 } from '../../common/hash.js';
+import { toSlug } from '../../common/names.js';
 import type { Line, Station, TimetableData } from '../timetables/timetable.js';
 import {
   type EditionMatch,
@@ -7,7 +8,6 @@ import {
   listStationMatches,
   MATCH_RANK,
 } from './match-editions.js';
-import { toSlug } from './parse-fields.js';
 
 const MAX_ID_LENGTH = 64;
 const SUFFIX_LENGTH = 6;

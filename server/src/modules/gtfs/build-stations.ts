@@ -1,9 +1,9 @@
+import { groupBy } from '../../common/collections.js';
 import { computeDistanceM } from '../../common/geo.js';
-import { groupBy } from '../timetables/collections.js';
+import { toSlug } from '../../common/names.js';
 import type { Platform, Station } from '../timetables/timetable.js';
 import { clusterItems } from './cluster.js';
 import type { Feed, FeedStop } from './feed.js';
-import { toSlug } from './parse-fields.js';
 
 const MAX_NAMESAKE_DISTANCE_M = 300;
 const COORDINATE_DECIMAL_COUNT = 6;

@@ -1,5 +1,5 @@
+import { groupBy } from '../../common/collections.js';
 import { MODES } from '../networks/network-registry.js';
-import { groupBy } from '../timetables/collections.js';
 import { clusterItems, countShared } from './cluster.js';
 import type { FeedPattern, FeedRoute, FeedStop } from './feed.js';
 

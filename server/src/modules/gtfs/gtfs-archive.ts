@@ -4,6 +4,7 @@ import { crc32, createInflateRaw } from 'node:zlib';
 
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 
+import { getErrorMessage } from '../../common/operator-error.js';
 import { GtfsError } from './gtfs-error.js';
 
 const MAX_UNZIPPED_BYTES = 4_000_000_000;
@@ -44,7 +45,7 @@ export async function openGtfsArchive(source: ZipSource): Promise<GtfsArchive> {
 }
 
 function createZipError(name: string, cause: unknown): GtfsError {
-  const reason = cause instanceof Error ? cause.message : String(cause);
+  const reason = getErrorMessage(cause);
   return new GtfsError(`${name} is not a readable zip file: ${reason}`, { cause });
 }
 

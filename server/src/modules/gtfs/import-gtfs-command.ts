@@ -1,7 +1,8 @@
-import { Argument, Command } from 'commander';
+import { Command } from 'commander';
 
 import { runCommand } from '../../common/run-command.js';
-import { NETWORK_IDS, type NetworkId } from '../networks/network-registry.js';
+import { NETWORK_ARGUMENT } from '../networks/network-argument.js';
+import type { NetworkId } from '../networks/network-registry.js';
 import { importGtfs } from './import-gtfs.js';
 import { formatImportSummary } from './import-summary.js';
 import type { ImportProgress } from './read-csv.js';
@@ -10,7 +11,7 @@ const PROGRESS_STEP_BYTES = 50_000_000;
 
 export const importGtfsCommand = new Command('import-gtfs')
   .description("replace a network's timetable with the content of its GTFS zips")
-  .addArgument(new Argument('<network>', 'the network id').choices(NETWORK_IDS))
+  .addArgument(NETWORK_ARGUMENT)
   .argument('<zip...>', 'the GTFS zips that together make the network')
   .action((networkId: NetworkId, zips: string[]) =>
     runCommand(async ({ db, clock }) => {

@@ -1,9 +1,9 @@
-import { groupBy } from '../timetables/collections.js';
+import { groupBy } from '../../common/collections.js';
+import { toSlug } from '../../common/names.js';
 import { buildSpatialIndex, findWithinRadius } from '../timetables/spatial-search.js';
 import { listLineStationIndexes } from '../timetables/timetable-queries.js';
 import type { Line, Station, TimetableData } from '../timetables/timetable.js';
 import { countShared } from './cluster.js';
-import { toSlug } from './parse-fields.js';
 
 const MAX_STATION_SHIFT_M = 500;
 const MAX_REWORDED_STATION_SHIFT_M = 150;

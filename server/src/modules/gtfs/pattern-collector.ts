@@ -1,6 +1,7 @@
+import { cleanName } from '../../common/names.js';
+import { isTrainMode } from '../networks/network-registry.js';
 import type { FeedCall, FeedPattern, FeedProfile, FeedTrip } from './feed.js';
 import { GtfsError } from './gtfs-error.js';
-import { cleanName } from './parse-fields.js';
 import type { Frequency } from './read-trips.js';
 import { SequenceMap } from './sequence-map.js';
 
@@ -80,8 +81,7 @@ function parseHeadsign({
   headsign,
   route,
 }: FeedTrip): Pick<FeedPattern, 'direction' | 'missionCode'> {
-  const isTrain = route.mode === 'rer' || route.mode === 'transilien';
-  if (isTrain && MISSION_CODE_PATTERN.test(headsign)) {
+  if (isTrainMode(route.mode) && MISSION_CODE_PATTERN.test(headsign)) {
     return { direction: null, missionCode: headsign };
   }
   const linePrefix = `${route.shortName} | `;

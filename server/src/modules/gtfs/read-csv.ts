@@ -4,6 +4,7 @@ import {
   readFieldsByName,
   type RowHandlerFactory,
 } from '../../common/csv-stream.js';
+import { getErrorMessage } from '../../common/operator-error.js';
 import type { GtfsArchive } from './gtfs-archive.js';
 import { GtfsError } from './gtfs-error.js';
 import type { ImportSummary } from './import-summary.js';
@@ -50,7 +51,7 @@ export async function readCsvRows(
     );
     if (!isValidUtf8) summary.warnings.push(`${location} is not valid UTF-8; accents may be lost`);
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
+    const reason = getErrorMessage(error);
     throw new GtfsError(`Cannot read ${location}: ${reason}`, { cause: error });
   }
 }

@@ -1,4 +1,4 @@
-import { appendToGroup } from '../timetables/collections.js';
+import { appendToGroup } from '../../common/collections.js';
 import { TRANSFER_DURATION_UNSPECIFIED, TRANSFER_FORBIDDEN } from '../timetables/timetable.js';
 import type { Feed, FeedPattern, FeedSource, FeedStops, FeedTransfer } from './feed.js';
 import type { GtfsArchive } from './gtfs-archive.js';

@@ -1,7 +1,8 @@
-import { TIMETABLE_TIME_ZONE } from '../timetables/service-days.js';
+import { PARIS_TIME_ZONE } from '../../common/calendar-day.js';
+import { cleanName } from '../../common/names.js';
 import type { FeedRoute, FeedSource } from './feed.js';
 import { getBadgeColors } from './line-colors.js';
-import { cleanName, parseNumber } from './parse-fields.js';
+import { parseNumber } from './parse-fields.js';
 import { readCsv } from './read-csv.js';
 import { findRouteMode } from './route-modes.js';
 
@@ -36,15 +37,15 @@ async function readAgencyNames(source: FeedSource): Promise<Map<string, string>>
   const timeZones = new Set<string>();
   await readCsv(source, 'agency.txt', ['agency_name'], (get) => {
     agencyNames.set(get('agency_id'), get('agency_name'));
-    timeZones.add(get('agency_timezone') || TIMETABLE_TIME_ZONE);
+    timeZones.add(get('agency_timezone') || PARIS_TIME_ZONE);
   });
 
   const { warnings } = source.summary;
-  const assumption = `times are read as ${TIMETABLE_TIME_ZONE}`;
+  const assumption = `times are read as ${PARIS_TIME_ZONE}`;
   if (agencyNames.size === 0) {
     warnings.push(`agency.txt is missing or empty in ${source.archive.name}; ${assumption}`);
   }
-  timeZones.delete(TIMETABLE_TIME_ZONE);
+  timeZones.delete(PARIS_TIME_ZONE);
   for (const timeZone of timeZones) warnings.push(`agency_timezone is ${timeZone}; ${assumption}`);
   return agencyNames;
 }

@@ -1,8 +1,9 @@
 import { isWithinBounds } from '../../common/geo.js';
+import { cleanName } from '../../common/names.js';
 import type { FeedSource, FeedStop, FeedStops } from './feed.js';
 import { GtfsError } from './gtfs-error.js';
 import { countSkipped } from './import-summary.js';
-import { cleanName, parsePosition } from './parse-fields.js';
+import { parsePosition } from './parse-fields.js';
 import { readCsv } from './read-csv.js';
 
 const LOCATION_TYPE_STATION = 1;

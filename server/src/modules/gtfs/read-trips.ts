@@ -1,4 +1,4 @@
-import { appendToGroup } from '../timetables/collections.js';
+import { appendToGroup } from '../../common/collections.js';
 import type { Service } from '../timetables/timetable.js';
 import type { FeedRoute, FeedSource, FeedTrip } from './feed.js';
 import { countSkipped } from './import-summary.js';

@@ -1,4 +1,4 @@
-import { appendToGroup } from '../timetables/collections.js';
+import { appendToGroup } from '../../common/collections.js';
 
 const FNV_PRIME = 16_777_619;
 

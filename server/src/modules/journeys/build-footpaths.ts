@@ -1,12 +1,18 @@
 import { secondsInMinute } from 'date-fns/constants';
 
 import { computeDistanceM } from '../../common/geo.js';
+import { forEachInTimeSlices, runInNextTimeSlice } from '../../common/time-slicing.js';
 import { computeWalkMin } from '../../common/walking.js';
 import { findNearbyPlatforms } from '../timetables/spatial-search.js';
-import { TRANSFER_FORBIDDEN, type Timetable } from '../timetables/timetable.js';
-import { buildGraph, EdgeList, reverseGraph, simplifyGraph, visitEdges } from './raptor/graph.js';
-import type { Graph } from './raptor/graph.js';
-import { forEachInSlices, runInNextSlice } from './time-slices.js';
+import { type Timetable, TRANSFER_FORBIDDEN } from '../timetables/timetable.js';
+import {
+  buildGraph,
+  EdgeList,
+  type Graph,
+  reverseGraph,
+  simplifyGraph,
+  visitEdges,
+} from './raptor/graph.js';
 
 const TRANSFER_RADIUS_M = 300;
 /** Applies to every change of vehicle, at one platform too, whatever the feed says. */
@@ -31,17 +37,17 @@ export interface Footpaths {
 export async function buildFootpaths(timetable: Timetable): Promise<Footpaths> {
   const { platforms, stations } = timetable;
   const stopStations = Int32Array.from(platforms, (platform) => platform.stationIndex);
-  const feedTransfers = await runInNextSlice(() => indexFeedTransfers(timetable));
+  const feedTransfers = await runInNextTimeSlice(() => indexFeedTransfers(timetable));
   const edges = new EdgeList();
-  await forEachInSlices(platforms.length, (from) => {
+  await forEachInTimeSlices(platforms.keys(), (from) => {
     for (const [to, durationSec] of listTransfers(timetable, feedTransfers, from)) {
       edges.add(from, to, durationSec);
     }
   });
 
-  const forward = await runInNextSlice(() => buildGraph(platforms.length, edges));
-  const backward = await runInNextSlice(() => reverseGraph(forward));
-  const betweenStations = await runInNextSlice(() => {
+  const forward = await runInNextTimeSlice(() => buildGraph(platforms.length, edges));
+  const backward = await runInNextTimeSlice(() => reverseGraph(forward));
+  const betweenStations = await runInNextTimeSlice(() => {
     const stationEdges = new EdgeList();
     visitEdges(forward, (from, to, durationSec) =>
       stationEdges.add(stopStations[from], stopStations[to], durationSec),

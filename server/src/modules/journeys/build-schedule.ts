@@ -1,10 +1,13 @@
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { listServiceDays, type TimeRange } from '../realtime/dated-trip.js';
-import { PLAUSIBLE_DELAY_RANGE } from '../realtime/realtime-state.js';
-import type { RealtimeState, TripState } from '../realtime/realtime-state.js';
+import {
+  PLAUSIBLE_DELAY_RANGE,
+  type RealtimeState,
+  type TripState,
+} from '../realtime/realtime-state.js';
 import { getActiveServiceFlags, getServiceDayStartMs } from '../timetables/service-days.js';
 import type { Pattern, Timetable } from '../timetables/timetable.js';
 import type { Route, Schedule } from './raptor/network.js';
-import { forEachInSlices } from './time-slices.js';
 import { TripProfiles } from './trip-profiles.js';
 
 /** The trips to include, and the instant from which their times count. */
@@ -55,8 +58,7 @@ export async function buildSchedule(
 
   const [fromSec, toSec] = [fromMs, period.toMs].map(convertToSec);
   const table = new RouteTable();
-  await forEachInSlices(timetable.patterns.length, (patternIndex) => {
-    const pattern = timetable.patterns[patternIndex];
+  await forEachInTimeSlices(timetable.patterns, (pattern) => {
     const runs = listTripRuns(timetable, pattern, days, profiles).filter(
       ({ startSec }) => startSec + pattern.maxDurationSec >= fromSec && startSec <= toSec,
     );

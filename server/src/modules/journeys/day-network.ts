@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { runInNextTimeSlice } from '../../common/time-slicing.js';
 import type { RealtimeState } from '../realtime/realtime-state.js';
 import { getServiceDay, getServiceDayStartMs } from '../timetables/service-days.js';
 import type { Timetable } from '../timetables/timetable.js';
@@ -8,9 +9,8 @@ import { buildSchedule } from './build-schedule.js';
 import { reverseGraph } from './raptor/graph.js';
 import { buildStationGraph } from './raptor/lower-bounds.js';
 import { mirrorSchedule } from './raptor/mirror.js';
-import { indexStopRoutes, type BidirectionalNetwork } from './raptor/network.js';
+import { type BidirectionalNetwork, indexStopRoutes } from './raptor/network.js';
 import { SEARCH_HORIZON_SEC } from './raptor/router.js';
-import { runInNextSlice } from './time-slices.js';
 
 const MAX_CACHED_DAY_COUNT = 3;
 
@@ -93,18 +93,18 @@ async function buildDayNetwork(
   });
 
   const { stopStations, betweenStations } = footpaths;
-  const stationGraph = await runInNextSlice(() =>
+  const stationGraph = await runInNextTimeSlice(() =>
     buildStationGraph(schedule, betweenStations, stopStations),
   );
-  const mirroredSchedule = await runInNextSlice(() => mirrorSchedule(schedule));
-  const forward = await runInNextSlice(() => ({
+  const mirroredSchedule = await runInNextTimeSlice(() => mirrorSchedule(schedule));
+  const forward = await runInNextTimeSlice(() => ({
     ...schedule,
     stopRoutes: indexStopRoutes(schedule, stopStations.length),
     footpaths: footpaths.forward,
     stopStations,
     stationPredecessors: reverseGraph(stationGraph),
   }));
-  const backward = await runInNextSlice(() => ({
+  const backward = await runInNextTimeSlice(() => ({
     ...mirroredSchedule,
     stopRoutes: indexStopRoutes(mirroredSchedule, stopStations.length),
     footpaths: footpaths.backward,

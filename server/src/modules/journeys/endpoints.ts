@@ -1,10 +1,9 @@
 import { secondsInMinute } from 'date-fns/constants';
 
-import { ApiError } from '../../common/api-error.js';
 import { computeDistanceM, type Point } from '../../common/geo.js';
 import { computeWalkMin } from '../../common/walking.js';
 import { findNearbyPlatforms } from '../timetables/spatial-search.js';
-import { findStation } from '../timetables/timetable-queries.js';
+import { resolveStation } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
 import type { Graph } from './raptor/graph.js';
 import type { StopWalk } from './raptor/network.js';
@@ -21,10 +20,7 @@ export interface Endpoint extends Point {
 
 export function resolveEndpoint(timetable: Timetable, location: string | Point): Endpoint {
   if (typeof location !== 'string') return { ...location, station: undefined };
-  const station = findStation(timetable, location);
-  if (!station) {
-    throw new ApiError('UNKNOWN_STOP', `stop ${location} is not in ${timetable.networkId}`);
-  }
+  const station = resolveStation(timetable, location);
   return { lat: station.lat, lng: station.lng, station };
 }
 

@@ -1,7 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
 import { PointSchema } from '../../common/geo.js';
-import { createListSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
+import {
+  CommaSeparatedSchema,
+  createListSchema,
+  IdSchema,
+  InstantSchema,
+} from '../../common/schemas.js';
 import { DepartureSchema, DepartureStatusSchema } from '../departures/departures-schemas.js';
 import { NetworkQuerySchema } from '../networks/network-schemas.js';
 import { SeveritySchema } from '../traffic-messages/traffic-messages-schemas.js';
@@ -28,10 +33,7 @@ export const JourneyQuerySchema = NetworkQuerySchema.extend({
   to: EndpointParamSchema,
   departAt: InstantParamSchema.optional().describe('Defaults to now'),
   arriveBy: InstantParamSchema.optional(),
-  excludedLineIds: z
-    .string()
-    .transform((text) => text.split(',').filter(Boolean))
-    .pipe(z.array(IdSchema).max(MAX_EXCLUDED_LINE_COUNT))
+  excludedLineIds: CommaSeparatedSchema.pipe(z.array(IdSchema).max(MAX_EXCLUDED_LINE_COUNT))
     .optional()
     .describe('Comma-separated'),
 }).refine(({ departAt, arriveBy }) => !(departAt && arriveBy), {

@@ -1,13 +1,16 @@
-import { ApiError } from '../../common/api-error.js';
+import { waitForTimeSlice } from '../../common/time-slicing.js';
 import type { DepartureSnapshot } from '../departures/departure-snapshot.js';
-import { findLine } from '../timetables/timetable-queries.js';
+import { resolveLine } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
-import { getDayNetwork, type DayNetwork } from './day-network.js';
-import { computeDirectWalkSec, listStopWalks, resolveEndpoint } from './endpoints.js';
-import type { Endpoint } from './endpoints.js';
+import { type DayNetwork, getDayNetwork } from './day-network.js';
+import {
+  computeDirectWalkSec,
+  type Endpoint,
+  listStopWalks,
+  resolveEndpoint,
+} from './endpoints.js';
 import type { JourneyQuery } from './journey-schemas.js';
 import type { RouterQuery } from './raptor/router.js';
-import { waitForSlice } from './time-slices.js';
 
 const OPTION_COUNT = 4;
 
@@ -41,16 +44,13 @@ export async function prepareSearch(
     isArriveBy,
     excludedLineIndexes,
     optionCount: OPTION_COUNT,
-    pause: waitForSlice,
+    pause: waitForTimeSlice,
   };
   return { snapshot, network, origin, destination, routerQuery };
 }
 
 /** A retired line is valid and has no index. */
 function resolveLineIndexes(timetable: Timetable, lineIds: string[]): Set<number> {
-  const unknownLineId = lineIds.find((lineId) => !findLine(timetable, lineId));
-  if (unknownLineId) {
-    throw new ApiError('UNKNOWN_LINE', `line ${unknownLineId} is not in ${timetable.networkId}`);
-  }
-  return new Set(lineIds.flatMap((lineId) => timetable.lineIndexById.get(lineId) ?? []));
+  const lines = lineIds.map((lineId) => resolveLine(timetable, lineId));
+  return new Set(lines.flatMap((line) => timetable.lineIndexById.get(line.id) ?? []));
 }

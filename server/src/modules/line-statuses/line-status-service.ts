@@ -1,8 +1,8 @@
 import { CachedBody } from '../../common/cached-body.js';
+import { appendToGroup } from '../../common/collections.js';
 import type { CoreContext } from '../../context.js';
 import type { ActiveReport } from '../reports/network-reports.js';
 import { cacheByTimetable } from '../timetables/cache-by-timetable.js';
-import { appendToGroup } from '../timetables/collections.js';
 import { findLine } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
 import type { Severity, TrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../../common/collections.js';
 import { computeDistanceM } from '../../common/geo.js';
-import { appendToGroup } from '../timetables/collections.js';
 import type { Station } from '../timetables/timetable.js';
 
 /** A hop is an express run when shorter hops link its ends within this multiple of its length. */

@@ -1,4 +1,5 @@
 import { computeDistanceM } from '../../common/geo.js';
+import { isTrainMode } from '../networks/network-registry.js';
 import { listPatternStationIndexes } from '../timetables/timetable-queries.js';
 import type { Line, Station, TimetableData } from '../timetables/timetable.js';
 import { buildTrackGraph, findTrackPath, listHops, type Neighbors } from './track-graph.js';
@@ -12,7 +13,7 @@ const MIN_JOINING_HOP_LENGTH_M = 35_000;
 const MAX_JUNCTION_STRETCH = 1.1;
 
 export function isTrainLine({ mode }: Line): boolean {
-  return mode === 'rer' || mode === 'transilien';
+  return isTrainMode(mode);
 }
 
 /** Approximates the railway from the hops of all train lines, which share their tracks. */

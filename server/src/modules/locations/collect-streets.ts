@@ -1,9 +1,10 @@
+import type { GetField } from '../../common/csv-stream.js';
 import { isWithinBounds } from '../../common/geo.js';
+import { cleanName } from '../../common/names.js';
 import { OperatorError } from '../../common/operator-error.js';
 import { MAX_STREET_TEXT_LENGTH } from '../../db/schema/addresses.js';
-import { cleanName, parsePosition } from '../gtfs/parse-fields.js';
-import type { GetField } from '../../common/csv-stream.js';
-import { NETWORKS, type NetworkId } from '../networks/network-registry.js';
+import { parsePosition } from '../gtfs/parse-fields.js';
+import { type NetworkId, NETWORKS } from '../networks/network-registry.js';
 import { type AddressSource, getSourceName, readAddressFile } from './read-address-file.js';
 import { splitTerms } from './search-terms.js';
 import { type HouseNumber, packHouseNumbers, type Street } from './street.js';

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database.js';
 import { addressImports, streets } from '../../db/schema/addresses.js';
+import { splitIntoBatches } from '../../db/split-into-batches.js';
 import { runTransaction } from '../../db/transaction.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { type AddressCounts, collectStreets } from './collect-streets.js';
@@ -54,8 +55,8 @@ function saveStreets(
 
     await tx.update(addressImports).set({ version, isDemo }).where(isNetworkImport);
     await tx.delete(streets).where(eq(streets.networkId, networkId));
-    for (let start = 0; start < rows.length; start += STREETS_PER_INSERT) {
-      await tx.insert(streets).values(rows.slice(start, start + STREETS_PER_INSERT));
+    for (const batch of splitIntoBatches(rows, STREETS_PER_INSERT)) {
+      await tx.insert(streets).values(batch);
     }
   });
 }

@@ -1,29 +1,20 @@
 import { z } from '@hono/zod-openapi';
 
-import { LatitudeParamSchema, LongitudeParamSchema } from '../../common/geo-schemas.js';
+import { OptionalPointQuerySchema } from '../../common/geo-schemas.js';
+import { CommaSeparatedSchema } from '../../common/schemas.js';
 import { NetworkIdSchema } from '../networks/network-registry.js';
 
 const MAX_QUERY_LENGTH = 100;
 
 const LocationKindSchema = z.enum(['stop', 'address', 'line']);
 
-export const LocationQuerySchema = z
-  .object({
-    network: NetworkIdSchema,
-    q: z.string().max(MAX_QUERY_LENGTH),
-    kinds: z
-      .string()
-      .transform((kinds) => kinds.split(','))
-      .pipe(z.array(LocationKindSchema))
-      .optional()
-      .openapi({
-        type: 'string',
-        description: 'Comma-separated: stop, address, line. Default: all.',
-      }),
-    lat: LatitudeParamSchema.optional(),
-    lng: LongitudeParamSchema.optional(),
-  })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), 'lat and lng go together');
+export const LocationQuerySchema = OptionalPointQuerySchema.safeExtend({
+  network: NetworkIdSchema,
+  q: z.string().max(MAX_QUERY_LENGTH),
+  kinds: CommaSeparatedSchema.pipe(z.array(LocationKindSchema).min(1))
+    .optional()
+    .describe('Comma-separated: stop, address, line. Default: all.'),
+});
 export type LocationQuery = z.infer<typeof LocationQuerySchema>;
 
 const StopLocationSchema = z
@@ -37,7 +28,7 @@ const StopLocationSchema = z
     landmarkName: z
       .string()
       .nullable()
-      .openapi({ description: 'A stop close by, when other stops have the same name' }),
+      .describe('A stop close by, when other stops have the same name'),
   })
   .openapi('StopLocation');
 

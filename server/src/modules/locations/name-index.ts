@@ -1,8 +1,7 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import SearchableMap from 'minisearch/SearchableMap';
+import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { expandAbbreviation, isStopWord, splitTerms } from './search-terms.js';
 
-const ENTRIES_PER_BATCH = 250;
 /** Scoring keeps one bit per term in a 32-bit integer. */
 const MAX_NAME_TERM_COUNT = 30;
 
@@ -26,19 +25,18 @@ export interface NameEntry<Item> {
 /** A radix tree from each term to the entries that contain it. */
 export type NameIndex<Item> = SearchableMap<NameEntry<Item>[]>;
 
-/** Builds the index in batches, so that other requests are served in between. */
+/** Builds the index in time slices, so that other requests are served in between. */
 export async function buildNameIndex<Item>(
   items: Item[],
   describeItem: (item: Item) => NameDocument,
 ): Promise<NameIndex<Item>> {
   const index: NameIndex<Item> = new SearchableMap();
-  for (const [itemIndex, item] of items.entries()) {
-    if (itemIndex % ENTRIES_PER_BATCH === 0) await yieldToEventLoop();
+  await forEachInTimeSlices(items, (item) => {
     const entry = createEntry(item, describeItem(item));
     for (const term of new Set([...entry.nameTerms, ...entry.contextTerms])) {
       index.fetch(term, () => []).push(entry);
     }
-  }
+  });
   return index;
 }
 

@@ -3,8 +3,8 @@ import { pipeline, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
-import { OperatorError } from '../../common/operator-error.js';
 import { type GetField, readCsvStream } from '../../common/csv-stream.js';
+import { getErrorMessage, OperatorError } from '../../common/operator-error.js';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const MAX_UNZIPPED_BYTES = 1_000_000_000;
@@ -31,7 +31,7 @@ export async function readAddressFile(
       onRow,
     );
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
+    const reason = getErrorMessage(error);
     throw new OperatorError(`Cannot read ${getSourceName(source)}: ${reason}`, { cause: error });
   }
 }

@@ -1,4 +1,4 @@
-import { toSlug } from '../gtfs/parse-fields.js';
+import { toSlug } from '../../common/names.js';
 
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],

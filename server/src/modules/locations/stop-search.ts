@@ -1,7 +1,7 @@
 import { around } from 'geokdbush';
 
+import { appendToGroup } from '../../common/collections.js';
 import { computeDistanceM, type Point } from '../../common/geo.js';
-import { appendToGroup } from '../timetables/collections.js';
 import { getStationLines } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
 import { buildNameIndex, type NameDocument, type NameIndex } from './name-index.js';

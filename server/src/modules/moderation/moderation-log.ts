@@ -1,5 +1,6 @@
 import { desc, eq, lt } from 'drizzle-orm';
 
+import { createPage, type Page } from '../../common/page.js';
 import type { CoreContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { moderationActions } from '../../db/schema/moderation.js';
@@ -26,7 +27,7 @@ export async function logAction(
 export async function listLogEntries(
   { db }: CoreContext,
   cursor = Number.MAX_SAFE_INTEGER,
-): Promise<{ items: LogEntry[]; nextCursor?: string }> {
+): Promise<Page<LogEntry>> {
   const { id, action, reportId, commentId, createdAt } = moderationActions;
   const rows = await db
     .select({ id, action, reportId, commentId, createdAt, moderatorName: users.displayName })
@@ -35,10 +36,10 @@ export async function listLogEntries(
     .where(lt(id, cursor))
     .orderBy(desc(id))
     .limit(PAGE_SIZE + 1);
-  return {
-    items: rows
-      .slice(0, PAGE_SIZE)
-      .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
-    nextCursor: rows.length > PAGE_SIZE ? String(rows[PAGE_SIZE - 1].id) : undefined,
-  };
+  return createPage(
+    rows,
+    PAGE_SIZE,
+    (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+    (row) => String(row.id),
+  );
 }

@@ -21,7 +21,7 @@ import { FLAG_REASONS, type FlagRow, flags } from '../../db/schema/moderation.js
 import { reports } from '../../db/schema/reports.js';
 import { type UserRow, users } from '../../db/schema/users.js';
 import { type ReportWithLines, selectReports, serializeReport } from '../reports/report-queries.js';
-import type { Author } from '../reports/report-schemas.js';
+import { serializeAuthor } from '../users/authors.js';
 import { type FlaggedItem, type QueueStatus, ReportContextSchema } from './moderation-schemas.js';
 
 const MAX_ITEM_COUNT = 100;
@@ -106,16 +106,6 @@ async function loadItemRows(db: Db, keys: ItemKey[]): Promise<ItemRows[]> {
   });
 }
 
-/** A moderator sees no more of an author than other riders do. */
-function getAuthor({ author, comment, report }: ItemRows): Author {
-  if (!author) {
-    return { kind: 'deleted' };
-  }
-  return comment || report.isAtStop
-    ? { kind: 'named', displayName: author.displayName, mascotId: author.mascotId }
-    : { kind: 'anonymous' };
-}
-
 function countReasons(itemFlags: FlagRow[], status: QueueStatus): FlaggedItem['reasons'] {
   const listedFlags = itemFlags.filter((flag) => status === 'reviewed' || flag.reviewedAt === null);
   return FLAG_REASONS.map((reason) => ({
@@ -130,8 +120,7 @@ export async function listFlaggedItems(
   status: QueueStatus,
 ): Promise<FlaggedItem[]> {
   const items = await loadItemRows(db, await listItemKeys(db, status));
-  return items.map((rows) => {
-    const { report, comment, author, itemFlags } = rows;
+  return items.map(({ report, comment, author, itemFlags }) => {
     const { id, createdAt, hiddenAt, userId } = comment ?? report;
     return {
       kind: comment ? 'comment' : 'report',
@@ -140,7 +129,8 @@ export async function listFlaggedItems(
       createdAt: createdAt.toISOString(),
       isHidden: hiddenAt !== null,
       isOwn: userId === moderatorId,
-      author: getAuthor(rows),
+      // A moderator sees no more of an author than other riders do.
+      author: serializeAuthor(author, comment !== undefined || report.isAtStop),
       isAuthorSuspended: Boolean(author?.suspendedAt),
       reasons: countReasons(itemFlags, status),
       report: ReportContextSchema.parse(serializeReport(report, clock.getNow())),

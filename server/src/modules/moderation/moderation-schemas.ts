@@ -2,7 +2,8 @@ import { z } from '@hono/zod-openapi';
 
 import { IdSchema, InstantSchema } from '../../common/schemas.js';
 import { FLAG_REASONS, LOGGED_ACTIONS, MODERATOR_ACTIONS } from '../../db/schema/moderation.js';
-import { AuthorSchema, ReportSchema } from '../reports/report-schemas.js';
+import { ReportSchema } from '../reports/report-schemas.js';
+import { AuthorSchema } from '../users/user-schemas.js';
 
 export const FlagReasonSchema = z.enum(FLAG_REASONS).openapi('FlagReason');
 

@@ -22,6 +22,10 @@ export const MODES = ['metro', 'rer', 'transilien', 'tram', 'bus'] as const;
 export const ModeSchema = z.enum(MODES).openapi('Mode');
 export type Mode = z.infer<typeof ModeSchema>;
 
+export function isTrainMode(mode: Mode): boolean {
+  return mode === 'rer' || mode === 'transilien';
+}
+
 /** Overrides the default mode of a GTFS `route_type`. The first matching rule applies. */
 interface ModeRule {
   routeType: number;

@@ -13,6 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
+import { createPage } from '../../common/page.js';
 import type { CoreContext } from '../../context.js';
 import type { Db } from '../../db/database.js';
 import { comments } from '../../db/schema/comments.js';
@@ -21,6 +22,7 @@ import { reports } from '../../db/schema/reports.js';
 import { users } from '../../db/schema/users.js';
 import { selectBlockedCommenters } from '../blocks/block-queries.js';
 import { getCommentKind, IS_VISIBLE_COMMENT } from '../comments/comment-queries.js';
+import { PROFILE_COLUMNS } from '../users/authors.js';
 import type { Inbox, InboxQuery, ReadMark } from './notification-schemas.js';
 
 const PAGE_SIZE = 50;
@@ -63,7 +65,7 @@ export async function getInbox(
       parentId: comments.parentId,
       text: sql<string>`${comments.text}`,
       createdAt: comments.createdAt,
-      author: { displayName: users.displayName, mascotId: users.mascotId },
+      author: PROFILE_COLUMNS,
     })
     .from(notifications)
     .innerJoin(comments, eq(comments.id, notifications.commentId))
@@ -72,17 +74,18 @@ export async function getInbox(
     .where(and(buildInboxCondition(context.db, userId), isInRange))
     .orderBy(desc(notifications.id))
     .limit(PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE).map(({ readAt, parentId, createdAt, ...row }) => ({
-    ...row,
-    kind: getCommentKind({ parentId }),
-    createdAt: createdAt.toISOString(),
-    isRead: readAt !== null,
-  }));
-  return {
-    items,
-    nextCursor: rows.length > PAGE_SIZE ? String(items[PAGE_SIZE - 1].id) : undefined,
-    unreadCount: await countUnread(context, userId),
-  };
+  const page = createPage(
+    rows,
+    PAGE_SIZE,
+    ({ readAt, parentId, createdAt, ...row }) => ({
+      ...row,
+      kind: getCommentKind({ parentId }),
+      createdAt: createdAt.toISOString(),
+      isRead: readAt !== null,
+    }),
+    (row) => String(row.id),
+  );
+  return { ...page, unreadCount: await countUnread(context, userId) };
 }
 
 export async function markNotificationsRead(

@@ -5,6 +5,7 @@ import type { CoreContext } from '../../context.js';
 import type { Db, Executor } from '../../db/database.js';
 import { packs } from '../../db/schema/packs.js';
 import { users } from '../../db/schema/users.js';
+import { PROFILE_COLUMNS } from '../users/authors.js';
 import type { Pack, PackSummary } from './pack-schemas.js';
 import { findRank } from './ranks.js';
 
@@ -16,8 +17,7 @@ const PACK_COLUMNS = { id: packs.id, name: packs.name, crownsMonth: packs.crowns
 /** What other riders may see of a user. */
 export const PLAYER_COLUMNS = {
   id: users.id,
-  displayName: users.displayName,
-  mascotId: users.mascotId,
+  ...PROFILE_COLUMNS,
   crownsMonth: users.crownsMonth,
 };
 

@@ -27,7 +27,7 @@ export const PackSummarySchema = z
 export const RankedPackSchema = PackSummarySchema.extend({ rank: z.int() }).openapi('RankedPack');
 
 export const PackSchema = PackSummarySchema.extend({
-  rank: z.int().nullable().openapi({ description: 'Null without a crown this month' }),
+  rank: z.int().nullable().describe('Null without a crown this month'),
   memberIds: z.array(IdSchema),
   members: z.array(PlayerSchema),
 }).openapi('Pack');

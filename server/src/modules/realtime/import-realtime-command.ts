@@ -1,13 +1,14 @@
-import { Argument, Command, Option } from 'commander';
+import { Command, Option } from 'commander';
 
 import { runCommand } from '../../common/run-command.js';
-import { NETWORK_IDS, type NetworkId } from '../networks/network-registry.js';
+import { NETWORK_ARGUMENT } from '../networks/network-argument.js';
+import type { NetworkId } from '../networks/network-registry.js';
 import { importRealtime } from './import-realtime.js';
 import { FEED_KINDS, type FeedKind } from './transit-feed.js';
 
 export const importRealtimeCommand = new Command('import-realtime')
   .description("replace a network's real-time data with the content of a file")
-  .addArgument(new Argument('<network>', 'the network id').choices(NETWORK_IDS))
+  .addArgument(NETWORK_ARGUMENT)
   .argument('<file>', 'GTFS-Realtime, or a .json array of Departure or TrafficMessage records')
   .addOption(
     new Option('--kind <kind>', 'what to replace (default: what the file holds)').choices(

@@ -1,4 +1,4 @@
-import { toSlug } from '../gtfs/parse-fields.js';
+import { toSlug } from '../../common/names.js';
 import type { Timetable } from '../timetables/timetable.js';
 import { listBoardingPoints } from './boarding-points.js';
 import type { Call, ScheduledTrip } from './dated-trip.js';

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../../common/collections.js';
 import { forEachInTimeSlices } from '../../common/time-slicing.js';
-import { appendToGroup } from '../timetables/collections.js';
 import type { Timetable } from '../timetables/timetable.js';
 import type { MatchedTrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';
 import type { AddedTrip, ScheduledTrip } from './dated-trip.js';

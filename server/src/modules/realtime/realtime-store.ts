@@ -1,5 +1,6 @@
 import { max } from 'date-fns';
 
+import { coalesceCalls } from '../../common/coalesce-calls.js';
 import type { RecurringTask } from '../../common/polling.js';
 import type { Db } from '../../db/database.js';
 import { NETWORK_IDS } from '../networks/network-registry.js';
@@ -38,7 +39,6 @@ async function loadRealtimeState(db: Db, timetable: Timetable): Promise<Realtime
 /** Holds each network's stored real-time documents, matched to its current timetable. */
 export class RealtimeStore {
   private readonly entries = new WeakMap<Timetable, { version: string; state: RealtimeState }>();
-  private lastRefresh = Promise.resolve();
 
   constructor(
     private readonly db: Db,
@@ -49,12 +49,8 @@ export class RealtimeStore {
     return this.entries.get(timetable)?.state ?? EMPTY_REALTIME_STATE;
   }
 
-  /** Loads what changed since the last call. Calls queue, so none installs an older state. */
-  refresh(): Promise<void> {
-    const loadChanges = (): Promise<void> => this.loadChanges();
-    this.lastRefresh = this.lastRefresh.then(loadChanges, loadChanges);
-    return this.lastRefresh;
-  }
+  /** Loads what changed since the last call. */
+  readonly refresh = coalesceCalls(() => this.loadChanges());
 
   private async loadChanges(): Promise<void> {
     const allMetadata = await listDocumentMetadata(this.db);

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Clock } from '../../common/clock.js';
+import { coalesceCalls } from '../../common/coalesce-calls.js';
 import type { Db } from '../../db/database.js';
 import { reports, reportVersions } from '../../db/schema/reports.js';
 import type { NetworkId } from '../networks/network-registry.js';
@@ -14,28 +15,14 @@ const OPTIONAL_REFRESH_TIMEOUT_MS = 250;
 /** This instance's copy of the unexpired reports, kept current by reading the changed rows. */
 export class LiveReportStore {
   private readonly networks = new Map<NetworkId, NetworkReports>();
-  private lastRefresh: Promise<unknown> = Promise.resolve();
-  private queuedRefresh?: Promise<void>;
 
   constructor(
     private readonly db: Db,
     private readonly clock: Clock,
   ) {}
 
-  /**
-   * Resolves once the store holds every change committed before the call. Callers that arrive
-   * during a refresh share the next one, so any number of requests costs one query at a time.
-   */
-  refresh(): Promise<void> {
-    if (!this.queuedRefresh) {
-      this.queuedRefresh = this.lastRefresh.then(() => {
-        this.queuedRefresh = undefined;
-        return this.readChanges();
-      });
-      this.lastRefresh = Promise.allSettled([this.queuedRefresh]);
-    }
-    return this.queuedRefresh;
-  }
+  /** Resolves once the store holds every change committed before the call. */
+  readonly refresh = coalesceCalls(() => this.loadChanges());
 
   /** Returns the reports as of the last refresh, without those that have expired since. */
   getNetworkReports(networkId: NetworkId): NetworkReports {
@@ -55,7 +42,7 @@ export class LiveReportStore {
     return this.getNetworkReports(networkId).listActive();
   }
 
-  private async readChanges(): Promise<void> {
+  private async loadChanges(): Promise<void> {
     for (const { networkId, version } of await this.db.select().from(reportVersions)) {
       const known = this.networks.get(networkId);
       if (known?.version === version) {

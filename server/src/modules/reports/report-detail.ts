@@ -4,24 +4,18 @@ import type { CoreContext } from '../../context.js';
 import type { Db } from '../../db/database.js';
 import type { ReportRow } from '../../db/schema/reports.js';
 import { users } from '../../db/schema/users.js';
+import { PROFILE_COLUMNS, serializeAuthor } from '../users/authors.js';
+import type { Author } from '../users/user-schemas.js';
 import { getVisibleReport, serializeReport } from './report-queries.js';
 import { listCurrentVotes } from './report-resolution.js';
-import type { Author, ReportDetail } from './report-schemas.js';
+import type { ReportDetail } from './report-schemas.js';
 import { findThankedReportIds } from './report-thanks.js';
 import { countConfirmingRiders } from './similar-reports.js';
 
-async function getAuthor(db: Db, report: ReportRow): Promise<Author> {
-  if (report.userId === null) {
-    return { kind: 'deleted' };
-  }
-  if (!report.isAtStop) {
-    return { kind: 'anonymous' };
-  }
-  const [author] = await db
-    .select({ displayName: users.displayName, mascotId: users.mascotId })
-    .from(users)
-    .where(eq(users.id, report.userId));
-  return author ? { kind: 'named', ...author } : { kind: 'deleted' };
+async function getAuthor(db: Db, { userId, isAtStop }: ReportRow): Promise<Author> {
+  const profiles =
+    userId === null ? [] : await db.select(PROFILE_COLUMNS).from(users).where(eq(users.id, userId));
+  return serializeAuthor(profiles.at(0), isAtStop);
 }
 
 /** `viewerId` is undefined for a signed-out rider. */

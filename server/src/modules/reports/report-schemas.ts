@@ -2,10 +2,15 @@ import { z } from '@hono/zod-openapi';
 
 import { LatitudeParamSchema, LongitudeParamSchema } from '../../common/geo-schemas.js';
 import { PointSchema } from '../../common/geo.js';
-import { createTextSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
+import {
+  CommaSeparatedSchema,
+  createTextSchema,
+  IdSchema,
+  InstantSchema,
+} from '../../common/schemas.js';
 import { REPORT_TYPES } from '../../db/schema/reports.js';
 import { NetworkIdSchema } from '../networks/network-registry.js';
-import { MascotIdSchema } from '../users/user-schemas.js';
+import { AuthorSchema } from '../users/user-schemas.js';
 
 const MAX_LINE_COUNT = 10;
 const MAX_QUEUE_AGE_MS = 600_000;
@@ -34,13 +39,6 @@ export const ReportSchema = z
     isResolved: z.boolean(),
   })
   .openapi('Report');
-
-export const AuthorSchema = z
-  .discriminatedUnion('kind', [
-    z.object({ kind: z.literal('named'), displayName: z.string(), mascotId: MascotIdSchema }),
-    z.object({ kind: z.enum(['anonymous', 'deleted']) }),
-  ])
-  .openapi('Author');
 
 export const ReportDetailSchema = z
   .object({
@@ -87,18 +85,15 @@ export const ReportUpdateSchema = z.object({ note: NoteSchema });
 
 export const SimilarReportsQuerySchema = z.object({
   network: NetworkIdSchema,
-  lineIds: z
-    .string()
-    .describe('Comma-separated')
-    .transform((lineIds) => lineIds.split(','))
-    .pipe(z.array(IdSchema).max(MAX_LINE_COUNT)),
+  lineIds: CommaSeparatedSchema.pipe(z.array(IdSchema).min(1).max(MAX_LINE_COUNT)).describe(
+    'Comma-separated',
+  ),
   lat: LatitudeParamSchema,
   lng: LongitudeParamSchema,
 });
 
 export type ReportType = z.infer<typeof ReportTypeSchema>;
 export type Report = z.infer<typeof ReportSchema>;
-export type Author = z.infer<typeof AuthorSchema>;
 export type ReportDetail = z.infer<typeof ReportDetailSchema>;
 export type ReportChanges = z.infer<typeof ReportChangesSchema>;
 export type SimilarReportsQuery = z.infer<typeof SimilarReportsQuerySchema>;

@@ -9,17 +9,13 @@ import type { Transaction } from '../../db/database.js';
 import { type ReportRow, reports } from '../../db/schema/reports.js';
 import { runTransaction } from '../../db/transaction.js';
 import { awardContributionBadges } from '../badges/badge-service.js';
+import { resolveStation } from '../timetables/timetable-queries.js';
 import { lockUser } from '../users/user-service.js';
 import { enforceReportLimits } from './report-limits.js';
 import { assertReportNotHidden } from './report-queries.js';
 import { roundCoordinate } from './report-retention.js';
 import type { NewReport } from './report-schemas.js';
-import {
-  parseNote,
-  resolveLineIds,
-  resolveStation,
-  validatePosition,
-} from './report-validation.js';
+import { parseNote, resolveLineIds, validatePosition } from './report-validation.js';
 import { changeReport, insertReport } from './report-writes.js';
 
 /** Further from the stop, a name beside the pin would tell where its author lives or works. */

@@ -1,8 +1,8 @@
 import { ApiError } from '../../common/api-error.js';
 import { isWithinBounds } from '../../common/geo.js';
 import { NETWORKS } from '../networks/network-registry.js';
-import { findLine, findStation } from '../timetables/timetable-queries.js';
-import type { Station, Timetable } from '../timetables/timetable.js';
+import { resolveLine } from '../timetables/timetable-queries.js';
+import type { Timetable } from '../timetables/timetable.js';
 import type { NewReport, ReportType } from './report-schemas.js';
 
 const MAX_ACCURACY_M = 200;
@@ -30,20 +30,5 @@ export function parseNote(type: ReportType, note: string | null | undefined): st
 
 /** Returns the current id of each line, once: a queued report may predate a new feed edition. */
 export function resolveLineIds(timetable: Timetable, lineIds: string[]): string[] {
-  const currentIds = lineIds.map((lineId) => {
-    const line = findLine(timetable, lineId);
-    if (!line) {
-      throw new ApiError('UNKNOWN_LINE', `lineIds has ${lineId}, not in ${timetable.networkId}`);
-    }
-    return line.id;
-  });
-  return [...new Set(currentIds)];
-}
-
-export function resolveStation(timetable: Timetable, stopId: string): Station {
-  const station = findStation(timetable, stopId);
-  if (!station) {
-    throw new ApiError('UNKNOWN_STOP', `stopId is ${stopId}, not in ${timetable.networkId}`);
-  }
-  return station;
+  return [...new Set(lineIds.map((lineId) => resolveLine(timetable, lineId).id))];
 }

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../../common/collections.js';
 import { forEachInTimeSlices } from '../../common/time-slicing.js';
-import { appendToGroup } from './collections.js';
 import { buildSpatialIndex } from './spatial-search.js';
 import type { PlatformCalls, Timetable, TimetableData } from './timetable.js';
 

@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { PARIS_TIME_ZONE } from '../../common/calendar-day.js';
 import type { Service, TimetableData } from './timetable.js';
 
-export const TIMETABLE_TIME_ZONE = 'Europe/Paris';
 const EPOCH_WEEKDAY = 4;
 const MAX_CACHED_DAY_COUNT = 16;
 
@@ -12,7 +12,7 @@ const dayStartCache = new Map<number, number>();
 
 /** Returns the service day of the calendar date that contains `instant` in the timetable's zone. */
 export function getServiceDay(instant: Date): number {
-  const localDate = new TZDate(instant, TIMETABLE_TIME_ZONE);
+  const localDate = new TZDate(instant, PARIS_TIME_ZONE);
   const midnightMs = Date.UTC(localDate.getFullYear(), localDate.getMonth(), localDate.getDate());
   return midnightMs / millisecondsInDay;
 }
@@ -35,7 +35,7 @@ function computeServiceDayStartMs(serviceDay: number): number {
     date.getUTCMonth(),
     date.getUTCDate(),
     12,
-    TIMETABLE_TIME_ZONE,
+    PARIS_TIME_ZONE,
   );
   return noon.getTime() - 12 * millisecondsInHour;
 }

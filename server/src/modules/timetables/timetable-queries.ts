@@ -1,3 +1,4 @@
+import { ApiError } from '../../common/api-error.js';
 import type { Line, Station, Timetable, TimetableData } from './timetable.js';
 
 /** Resolves a current, former or retired Stop id. A retired station has no platforms or lines. */
@@ -12,6 +13,24 @@ export function findLine(timetable: Timetable, lineId: string): Line | undefined
   const index = timetable.lineIndexById.get(lineId);
   if (index !== undefined) return timetable.lines[index];
   return timetable.retiredLines.find((line) => hasId(line, lineId));
+}
+
+/** Like `findStation`, for an id that a request sent. */
+export function resolveStation(timetable: Timetable, stopId: string): Station {
+  const station = findStation(timetable, stopId);
+  if (!station) {
+    throw new ApiError('UNKNOWN_STOP', `Stop ${stopId} is not in network ${timetable.networkId}`);
+  }
+  return station;
+}
+
+/** Like `findLine`, for an id that a request sent. */
+export function resolveLine(timetable: Timetable, lineId: string): Line {
+  const line = findLine(timetable, lineId);
+  if (!line) {
+    throw new ApiError('UNKNOWN_LINE', `Line ${lineId} is not in network ${timetable.networkId}`);
+  }
+  return line;
 }
 
 function hasId(entity: Station | Line, id: string): boolean {

@@ -1,4 +1,5 @@
 import { ApiError } from '../../common/api-error.js';
+import { coalesceCalls } from '../../common/coalesce-calls.js';
 import type { RecurringTask } from '../../common/polling.js';
 import type { Db } from '../../db/database.js';
 import {
@@ -13,7 +14,6 @@ import type { Timetable } from './timetable.js';
 /** Holds the current timetable of each network in this instance's memory. */
 export class TimetableStore {
   private readonly timetables = new Map<NetworkId, Timetable>();
-  private lastRefresh = Promise.resolve();
 
   constructor(private readonly db: Db) {}
 
@@ -35,12 +35,8 @@ export class TimetableStore {
     return timetable;
   }
 
-  /** Loads what was imported since the last call. Calls queue, so none installs an older version. */
-  refresh(): Promise<void> {
-    const loadChanges = (): Promise<void> => this.loadChanges();
-    this.lastRefresh = this.lastRefresh.then(loadChanges, loadChanges);
-    return this.lastRefresh;
-  }
+  /** Loads what was imported since the last call. */
+  readonly refresh = coalesceCalls(() => this.loadChanges());
 
   private async loadChanges(): Promise<void> {
     const versions = await listTimetableVersions(this.db);

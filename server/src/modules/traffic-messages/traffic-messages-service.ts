@@ -1,10 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { ApiError } from '../../common/api-error.js';
 import type { CoreContext } from '../../context.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { isFeedStale } from '../realtime/realtime-state.js';
-import { findLine } from '../timetables/timetable-queries.js';
+import { resolveLine } from '../timetables/timetable-queries.js';
 import {
   type MatchedTrafficMessage,
   SEVERITIES,
@@ -48,10 +47,7 @@ export function getTrafficMessageList(
   { network, lineId }: TrafficMessageQuery,
 ): TrafficMessageList {
   const timetable = context.timetables.get(network);
-  const line = lineId === undefined ? undefined : findLine(timetable, lineId);
-  if (lineId !== undefined && !line) {
-    throw new ApiError('UNKNOWN_LINE', `lineId ${lineId} is not a line of network ${network}`);
-  }
+  const line = lineId === undefined ? undefined : resolveLine(timetable, lineId);
   const status = context.realtime.get(timetable).trafficMessageStatus;
   if (!status) return { items: [], source: 'unavailable', updatedAt: null, isStale: true };
 

@@ -28,6 +28,13 @@ export const UserSchema = z
   })
   .openapi('User');
 
+export const AuthorSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('named'), displayName: z.string(), mascotId: MascotIdSchema }),
+    z.object({ kind: z.enum(['anonymous', 'deleted']) }),
+  ])
+  .openapi('Author');
+
 export const UserUpdateSchema = z
   .strictObject({
     displayName: createNameSchema(3, 20),
@@ -39,4 +46,5 @@ export const UserUpdateSchema = z
   .openapi('UserUpdate');
 
 export type User = z.infer<typeof UserSchema>;
+export type Author = z.infer<typeof AuthorSchema>;
 export type UserUpdate = z.infer<typeof UserUpdateSchema>;
