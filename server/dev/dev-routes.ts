@@ -13,7 +13,7 @@ import { createFeedRoutes } from './stand-in-feed/feed-routes.js';
 import type { StandIns } from './stand-ins.js';
 import { createOnboardedUser, TEST_LOGINS } from './test-logins.js';
 
-const JOB_LOCK_TIMEOUT_S = 60;
+const JOB_LOCK_TIMEOUT_SEC = 60;
 
 export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
   const routes = new Hono<AppEnv>();
@@ -36,7 +36,7 @@ export function createDevRoutes(standIns: StandIns): Hono<AppEnv> {
 
   routes.post('/jobs/run', async (c) => {
     for (const job of JOBS) {
-      await runJob(c.var.context, job, JOB_LOCK_TIMEOUT_S);
+      await runJob(c.var.context, job, JOB_LOCK_TIMEOUT_SEC);
     }
     await refreshStores(c.var.context);
     return c.json({ items: JOBS.map((job) => job.name) });

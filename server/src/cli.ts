@@ -3,11 +3,11 @@ import { Command } from 'commander';
 import { exitWithError } from './common/operator-error.js';
 import { migrateDatabaseCommand } from './db/migrate-database-command.js';
 import { setAirConditioningCommand } from './modules/departures/set-air-conditioning-command.js';
+import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
+import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
 import { setRoleCommand } from './modules/moderation/set-role-command.js';
 import { setSuspensionCommand } from './modules/moderation/set-suspension-command.js';
 import { setPremiumCommand } from './modules/premium/set-premium-command.js';
-import { importGtfsCommand } from './modules/gtfs/import-gtfs-command.js';
-import { importAddressesCommand } from './modules/locations/import-addresses-command.js';
 import { importRealtimeCommand } from './modules/realtime/import-realtime-command.js';
 import { getStatusCommand } from './modules/status/get-status-command.js';
 

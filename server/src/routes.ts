@@ -5,12 +5,9 @@ import { authRoutes } from './modules/auth/auth-routes.js';
 import { badgeRoutes } from './modules/badges/badge-routes.js';
 import { blockRoutes } from './modules/blocks/block-routes.js';
 import { commentRoutes } from './modules/comments/comment-routes.js';
-import { departureRoutes } from './modules/departures/departures-routes.js';
+import { departureRoutes } from './modules/departures/departure-routes.js';
 import { gameRoutes } from './modules/game/game-routes.js';
 import { healthRoutes } from './modules/health/health-routes.js';
-import { packRoutes } from './modules/packs/pack-routes.js';
-import { trafficMessageRoutes } from './modules/traffic-messages/traffic-messages-routes.js';
-import { userRoutes } from './modules/users/user-routes.js';
 import { journeyRoutes } from './modules/journeys/journey-routes.js';
 import { lineStatusRoutes } from './modules/line-statuses/line-status-routes.js';
 import { lineRoutes } from './modules/lines/line-routes.js';
@@ -18,10 +15,13 @@ import { locationRoutes } from './modules/locations/location-routes.js';
 import { moderationRoutes } from './modules/moderation/moderation-routes.js';
 import { networkRoutes } from './modules/networks/network-routes.js';
 import { notificationRoutes } from './modules/notifications/notification-routes.js';
+import { packRoutes } from './modules/packs/pack-routes.js';
 import { confirmationRoutes } from './modules/reports/confirmation-routes.js';
 import { liveReportRoutes } from './modules/reports/live-report-routes.js';
 import { reportRoutes } from './modules/reports/report-routes.js';
 import { stopRoutes } from './modules/stops/stop-routes.js';
+import { trafficMessageRoutes } from './modules/traffic-messages/traffic-message-routes.js';
+import { userRoutes } from './modules/users/user-routes.js';
 
 export const apiRoutes = createRouter();
 

@@ -14,7 +14,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 20;
 export interface SentCode {
   email: string;
   lifetimeMin: number;
-  resendAfterS: number;
+  resendAfterSec: number;
   /** On the server's clock. */
   sentAt: Date;
 }

@@ -39,7 +39,7 @@ export function useGame(): UseQueryResult<Game> {
   });
 }
 
-export function usePlaceStake(): UseMutationResult<Stake, Error, Schemas['StakeCreation']> {
+export function usePlaceStake(): UseMutationResult<Stake, Error, Schemas['NewStake']> {
   return useMutation({
     mutationFn: (body) => callApi((client) => client.POST('/game/stakes', { body })),
     onSuccess: refreshGame,

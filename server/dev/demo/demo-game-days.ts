@@ -33,7 +33,7 @@ export function pickInteger(key: string, limit: number): number {
   return Number.parseInt(computeSha256(key).slice(0, 8), 16) % limit;
 }
 
-/** Returns the lines with their total over `days`, the most troubled first. */
+/** Returns the lines with their total over `days`, the highest first. */
 export function rankLines(
   { lines }: Timetable,
   days: Pick<DemoDay, 'lineScores'>[],
@@ -43,7 +43,7 @@ export function rankLines(
       lineId: id,
       score: days.reduce((total, day) => total + day.lineScores[index], 0),
     }))
-    .sort((left, right) => right.score - left.score);
+    .sort((first, second) => second.score - first.score);
 }
 
 function pickLineScores({ lines }: Timetable, date: string): number[] {

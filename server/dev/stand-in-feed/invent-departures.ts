@@ -72,7 +72,7 @@ function inventTripRecords(timetable: Timetable, firstCall: Call): DepartureReco
   const { pattern, startMs } = firstCall.trip;
   const line = timetable.lines[pattern.lineIndex];
   const profile = PROFILES[line.mode];
-  // The draws come from a digest of the trip, so a trip keeps its story between reads and restarts.
+  // The draws come from a digest of the trip, so they are stable across reads and restarts.
   const digest = createHash('sha256').update(`${line.id}/${pattern.direction}/${startMs}`).digest();
   const [delayedDraw, delayDraw, cancelledDraw, lengthDraw, stockDraw] = Array.from(
     digest.subarray(0, 5),

@@ -17,19 +17,19 @@ import type { AppEnv } from './router.js';
 export interface RateLimit {
   name: string;
   maxCount: number;
-  windowS: number;
+  windowSec: number;
 }
 
 async function consumePoint(
   limiter: RateLimiterAbstract,
-  { name, maxCount, windowS }: RateLimit,
+  { name, maxCount, windowSec }: RateLimit,
   key: string,
 ): Promise<void> {
   try {
     await limiter.consume(key);
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) {
-      const message = `The ${name} limit is ${maxCount} requests in ${windowS} s`;
+      const message = `The ${name} limit is ${maxCount} requests in ${windowSec} s`;
       throw new ApiError('RATE_LIMITED', message, rejection.msBeforeNext);
     }
     throw rejection;
@@ -51,7 +51,7 @@ export async function enforceRateLimit(
     clearExpiredByTimeout: false,
     keyPrefix: rateLimit.name,
     points: rateLimit.maxCount,
-    duration: rateLimit.windowS,
+    duration: rateLimit.windowSec,
   });
   await consumePoint(limiter, rateLimit, computeSha256(subject));
 }
@@ -60,7 +60,7 @@ export async function enforceRateLimit(
 export function limitRequestRate(rateLimit: RateLimit): MiddlewareHandler<AppEnv> {
   const limiter = new RateLimiterMemory({
     points: rateLimit.maxCount,
-    duration: rateLimit.windowS,
+    duration: rateLimit.windowSec,
   });
   return async (c, next) => {
     await consumePoint(limiter, rateLimit, getClientAddress(c));

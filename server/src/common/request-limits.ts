@@ -30,6 +30,6 @@ export function applyRequestLimits(app: Hono<AppEnv>): void {
   const limitBodySize = bodyLimit({ maxSize: MAX_BODY_BYTES, onError: refuseLargeBody });
   app.on(['POST', 'PUT', 'PATCH'], '*', limitBodySize);
   for (const [path, maxCount] of Object.entries(MAX_REQUESTS_PER_MIN_BY_PATH)) {
-    app.use(path, limitRequestRate({ name: path, maxCount, windowS: 60 }));
+    app.use(path, limitRequestRate({ name: path, maxCount, windowSec: 60 }));
   }
 }

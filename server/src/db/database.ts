@@ -50,9 +50,9 @@ export function openDatabase(url: string, socketTimeoutMs = DEFAULT_SOCKET_TIMEO
     stream: () => openSocket(url, socketTimeoutMs),
   });
   // MySQL rolls back the transaction of a vanished instance, and frees its row locks, after this.
-  const waitTimeoutS = Math.ceil((2 * socketTimeoutMs) / 1000);
+  const waitTimeoutSec = Math.ceil((2 * socketTimeoutMs) / 1000);
   pool.pool.on('connection', (connection) => {
-    for (const statement of [...SESSION_STATEMENTS, `SET wait_timeout = ${waitTimeoutS}`]) {
+    for (const statement of [...SESSION_STATEMENTS, `SET wait_timeout = ${waitTimeoutSec}`]) {
       connection.query(statement, (error) => error && connection.destroy());
     }
   });

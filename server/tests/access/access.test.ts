@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { expect, it } from 'vitest';
 
-import { BELLECOUR, useReportServer } from '../reports/report-server.js';
 import type { ApiClient } from '../support/api-client.js';
 import { createComment } from '../support/comments.js';
 import { getGame } from '../support/game.js';
 import { blockAuthor } from '../support/moderation.js';
+import { BELLECOUR, useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 import { ACCESS_TABLE, type Ids, ROLES } from './access-table.js';
 

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { monthlyWinners } from '../../src/db/schema/game.js';
-import { BELLECOUR } from '../reports/report-server.js';
 import { createComment } from '../support/comments.js';
 import { postStake } from '../support/game.js';
 import { blockAuthor, flagItem, postAction } from '../support/moderation.js';
+import { BELLECOUR } from '../support/report-server.js';
 import { createReport, thankReport } from '../support/reports.js';
 import type { TestServer } from '../support/test-server.js';
 

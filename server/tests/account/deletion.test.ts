@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { computeSha256 } from '../../src/common/hash.js';
-import { BELLECOUR, useReportServer } from '../reports/report-server.js';
 import { runConcurrently } from '../support/api-client.js';
 import { createComment, listComments, postComment } from '../support/comments.js';
+import { BELLECOUR, useReportServer } from '../support/report-server.js';
 import { openReportStream } from '../support/report-stream.js';
 import { createReport, getReport, thankReport } from '../support/reports.js';
 import { createActiveUser, findColumnsContaining, listUserColumns } from './active-user.js';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { computeSha256 } from '../../src/common/hash.js';
-import { useReportServer } from '../reports/report-server.js';
+import { useReportServer } from '../support/report-server.js';
 import { createActiveUser, listUserColumns } from './active-user.js';
 
 const { server } = useReportServer();

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { deleteOldNotificationsJob } from '../../src/modules/notifications/inbox-retention.js';
-import { useReportServer } from '../reports/report-server.js';
 import { createComment } from '../support/comments.js';
 import { flagAsNewUsers } from '../support/moderation.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 
 const { server, users } = useReportServer();

@@ -7,7 +7,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { reports } from '../../src/db/schema/reports.js';
 import { incrementReportVersion } from '../../src/modules/reports/report-writes.js';
-import { useReportServer } from '../reports/report-server.js';
+import { useReportServer } from '../support/report-server.js';
 import { buildNewReport, createReport, listStoredReportIds } from '../support/reports.js';
 import { startTcpProxy } from '../support/tcp-proxy.js';
 

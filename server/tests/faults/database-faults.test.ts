@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { useReportServer } from '../reports/report-server.js';
+import { useReportServer } from '../support/report-server.js';
 import {
   buildNewReport,
   createReport,

@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished } from 'vitest';
 
 import { dropDatabase } from '../../dev/dev-database.js';
-import { LINE_A, useReportServer } from '../reports/report-server.js';
+import { LINE_A, useReportServer } from '../support/report-server.js';
 import { openReportStream } from '../support/report-stream.js';
 import { buildNewReport, listStoredReportIds } from '../support/reports.js';
 import { startServerProcess } from '../support/server-process.js';

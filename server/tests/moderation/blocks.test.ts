@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { BELLECOUR, useReportServer } from '../reports/report-server.js';
 import { createComment, listComments } from '../support/comments.js';
 import { blockAuthor, flagAsNewUsers, type ItemReference } from '../support/moderation.js';
+import { BELLECOUR, useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 
 const { server, users } = useReportServer();

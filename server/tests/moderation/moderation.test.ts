@@ -4,10 +4,10 @@ import { promisify } from 'node:util';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { useReportServer } from '../reports/report-server.js';
 import { countStatuses, runConcurrently } from '../support/api-client.js';
 import { createComment, postComment } from '../support/comments.js';
 import { flagAsNewUsers, flagItem, type ItemReference, postAction } from '../support/moderation.js';
+import { useReportServer } from '../support/report-server.js';
 import { openReportStream } from '../support/report-stream.js';
 import { createReport, getReport, postReport } from '../support/reports.js';
 import type { TestUser } from '../support/test-server.js';

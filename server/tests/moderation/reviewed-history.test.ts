@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { flags } from '../../src/db/schema/moderation.js';
-import { useReportServer } from '../reports/report-server.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 
 const { server, users } = useReportServer();

@@ -5,9 +5,9 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { comments } from '../../src/db/schema/comments.js';
 import { reports } from '../../src/db/schema/reports.js';
-import { useReportServer } from '../reports/report-server.js';
 import { countStatuses, runConcurrently } from '../support/api-client.js';
 import { createComment, listComments, postComment } from '../support/comments.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 
 const { server, users } = useReportServer();

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { STATUS_BY_ERROR_CODE } from '../../src/common/api-error.js';
-import { BELLECOUR, LINE_A, useReportServer } from '../reports/report-server.js';
 import { API_OPERATIONS } from '../support/api-operations.js';
+import { BELLECOUR, LINE_A, useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 
 const MALFORMED_BODIES = ['', '{', 'null', '[]', '"text"'];

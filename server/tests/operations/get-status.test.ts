@@ -4,8 +4,8 @@ import { expect, it } from 'vitest';
 
 import { saveDocument } from '../../src/modules/realtime/document-storage.js';
 import { listStatusEntries } from '../../src/modules/status/status-report.js';
-import { useReportServer } from '../reports/report-server.js';
 import { importTestFeed } from '../support/gtfs-feed.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
 import { spawnEntryPoint } from '../support/server-process.js';
 

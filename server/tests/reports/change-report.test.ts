@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { useReportServer } from '../support/report-server.js';
 import { createReport, listReportIds } from '../support/reports.js';
-import { useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { reports } from '../../src/db/schema/reports.js';
 import { countStatuses, runConcurrently } from '../support/api-client.js';
+import { BELLECOUR, LINE_A, LINE_D, useReportServer } from '../support/report-server.js';
 import { buildNewReport, createReport, postReport } from '../support/reports.js';
-import { BELLECOUR, LINE_A, LINE_D, useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { BELLECOUR, useReportServer } from '../support/report-server.js';
 import { createReport, listReportIds } from '../support/reports.js';
-import { BELLECOUR, useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
+import { useReportServer } from '../support/report-server.js';
 import { openReportStream } from '../support/report-stream.js';
 import { createReport } from '../support/reports.js';
-import { useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 let sibling;

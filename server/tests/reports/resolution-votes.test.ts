@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { runConcurrently } from '../support/api-client.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport, getReport, thankReport } from '../support/reports.js';
-import { useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { LINE_A, LINE_D, useReportServer } from '../support/report-server.js';
 import { createReport, getReport, thankReport } from '../support/reports.js';
-import { LINE_A, LINE_D, useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

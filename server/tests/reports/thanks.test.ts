@@ -2,8 +2,8 @@ import { differenceInMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
 import { countStatuses, runConcurrently } from '../support/api-client.js';
+import { useReportServer } from '../support/report-server.js';
 import { createReport, getReport, thankReport } from '../support/reports.js';
-import { useReportServer } from './report-server.js';
 
 const { server, users } = useReportServer();
 

@@ -1,4 +1,4 @@
-import type { Departure } from '../../src/modules/departures/departures-schemas.js';
+import type { Departure } from '../../src/modules/departures/departure-schemas.js';
 import { toInstant } from './realtime.js';
 import type { TestServer } from './test-server.js';
 

@@ -11,7 +11,7 @@ const CODE_LABEL = 'Code à 6 chiffres';
 
 async function submitEmail(routes: FakeRoutes = {}) {
   const view = await renderScreen(<SignInScreen />, {
-    routes: { 'POST /auth/code': { resendAfterS: 60, lifetimeMin: 10 }, ...routes },
+    routes: { 'POST /auth/code': { resendAfterSec: 60, lifetimeMin: 10 }, ...routes },
   });
   fireEvent.changeText(screen.getByLabelText('Adresse e-mail'), ' Rider@Pepin.test ');
   await view.user.press(screen.getByRole('button', { name: 'Recevoir un code' }));

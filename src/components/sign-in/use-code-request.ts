@@ -23,7 +23,7 @@ interface CodeRequest {
 }
 
 function computeResendAt(sentCode: SentCode | undefined): Date | undefined {
-  return sentCode && addSeconds(sentCode.sentAt, sentCode.resendAfterS);
+  return sentCode && addSeconds(sentCode.sentAt, sentCode.resendAfterSec);
 }
 
 export function useCodeRequest(

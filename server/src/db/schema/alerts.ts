@@ -1,7 +1,7 @@
 import { index, int, mysqlEnum, mysqlTable, text, unique } from 'drizzle-orm/mysql-core';
 
 import { MAX_DEPARTURE_KEY_LENGTH } from '../../modules/departures/departure-key.js';
-import type { DepartureStatus } from '../../modules/departures/departures-schemas.js';
+import type { DepartureStatus } from '../../modules/departures/departure-schemas.js';
 import type { Mode, NetworkId } from '../../modules/networks/network-registry.js';
 import { exactTextColumn, idColumn, instantColumn } from '../columns.js';
 import { users } from './users.js';

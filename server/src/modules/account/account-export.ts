@@ -18,7 +18,7 @@ import { selectReports, serializeReport } from '../reports/report-queries.js';
 import { serializeUser } from '../users/user-service.js';
 import { type AccountExport, AccountExportSchema } from './account-schemas.js';
 
-const EXPORT_RATE_LIMIT: RateLimit = { name: 'exports', maxCount: 10, windowS: 600 };
+const EXPORT_RATE_LIMIT: RateLimit = { name: 'exports', maxCount: 10, windowSec: 600 };
 
 export async function exportAccount(context: CoreContext, user: UserRow): Promise<AccountExport> {
   await enforceRateLimit(context, EXPORT_RATE_LIMIT, user.id);

@@ -2,12 +2,12 @@ import { addMinutes } from 'date-fns';
 
 import type { CoreContext } from '../../context.js';
 import type { AlertRow } from '../../db/schema/alerts.js';
+import type { Departure } from '../departures/departure-schemas.js';
 import {
   findDeparture,
   findNextDeparture,
   getDepartureStatus,
 } from '../departures/departure-service.js';
-import type { Departure } from '../departures/departures-schemas.js';
 import type { NetworkId } from '../networks/network-registry.js';
 import { computeStatus, isFinished } from './alert-rules.js';
 
@@ -18,7 +18,7 @@ type DepartureColumns = Omit<
   'id' | 'userId' | 'networkId' | 'departureKey' | 'walkMin' | 'status' | 'createdAt'
 >;
 
-export function toDepartureColumns(
+export function buildDepartureColumns(
   context: CoreContext,
   networkId: NetworkId,
   departure: Departure,
@@ -55,7 +55,7 @@ export function applyCurrentDeparture(context: CoreContext, alert: AlertRow): Al
   const departure = findDeparture(context, alert.networkId, alert.departureKey);
   const current =
     departure && !hasLeftFeed(alert, departure)
-      ? { ...alert, ...toDepartureColumns(context, alert.networkId, departure) }
+      ? { ...alert, ...buildDepartureColumns(context, alert.networkId, departure) }
       : alert;
   const status = departure?.cancelled
     ? 'cancelled'

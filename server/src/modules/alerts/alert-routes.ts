@@ -9,7 +9,7 @@ import { AlertListSchema, AlertSchema, NewAlertSchema } from './alert-schemas.js
 import { createAlert, deleteAlert, listAlerts } from './alert-service.js';
 import { serializeAlert } from './serialize-alert.js';
 
-const CREATION_RATE_LIMIT: RateLimit = { name: 'alert', maxCount: 120, windowS: 3600 };
+const ALERT_RATE_LIMIT: RateLimit = { name: 'alert', maxCount: 120, windowSec: 3600 };
 
 export const alertRoutes = createRouter();
 
@@ -44,9 +44,9 @@ alertRoutes.openapi(
   }),
   async (c) => {
     const { context, user } = c.var;
-    await enforceRateLimit(context, CREATION_RATE_LIMIT, user.id);
-    const { alert, isCreated } = await createAlert(context, user.id, c.req.valid('json'));
-    return c.json(serializeAlert(context, alert), isCreated ? 201 : 200);
+    await enforceRateLimit(context, ALERT_RATE_LIMIT, user.id);
+    const { alert, isNew } = await createAlert(context, user.id, c.req.valid('json'));
+    return c.json(serializeAlert(context, alert), isNew ? 201 : 200);
   },
 );
 

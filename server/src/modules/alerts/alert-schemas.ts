@@ -3,7 +3,7 @@ import { z } from '@hono/zod-openapi';
 import { createListSchema, IdSchema, InstantSchema } from '../../common/schemas.js';
 import { ALERT_STATUSES } from '../../db/schema/alerts.js';
 import { DepartureKeySchema } from '../departures/departure-key.js';
-import { DepartureSchema, DepartureStatusSchema } from '../departures/departures-schemas.js';
+import { DepartureSchema, DepartureStatusSchema } from '../departures/departure-schemas.js';
 import { NetworkIdSchema } from '../networks/network-registry.js';
 
 const MAX_WALK_MIN = 120;

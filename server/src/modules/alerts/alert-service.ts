@@ -11,7 +11,7 @@ import { type AlertRow, alerts } from '../../db/schema/alerts.js';
 import { runTransaction } from '../../db/transaction.js';
 import { findDeparture } from '../departures/departure-service.js';
 import { lockUser } from '../users/user-service.js';
-import { applyCurrentDeparture, toDepartureColumns } from './alert-departure.js';
+import { applyCurrentDeparture, buildDepartureColumns } from './alert-departure.js';
 import { FINISHED_ALERT_LIFETIME_MIN, FREE_ALERT_LIMIT, isFinished } from './alert-rules.js';
 import type { NewAlert } from './alert-schemas.js';
 
@@ -40,7 +40,7 @@ export async function listAlerts(context: CoreContext, userId: string): Promise<
   const oldestDepartureAt = subMinutes(context.clock.getNow(), FINISHED_ALERT_LIFETIME_MIN);
   return userAlerts
     .filter((alert) => alert.expectedAt > oldestDepartureAt)
-    .sort((a, b) => a.expectedAt.getTime() - b.expectedAt.getTime());
+    .sort((first, second) => first.expectedAt.getTime() - second.expectedAt.getTime());
 }
 
 function buildAlert(context: CoreContext, userId: string, request: NewAlert): AlertRow {
@@ -51,7 +51,7 @@ function buildAlert(context: CoreContext, userId: string, request: NewAlert): Al
   }
   const alert = applyCurrentDeparture(context, {
     ...request,
-    ...toDepartureColumns(context, networkId, departure),
+    ...buildDepartureColumns(context, networkId, departure),
     id: randomUUID(),
     userId,
     status: 'scheduled',
@@ -75,14 +75,14 @@ export function createAlert(
   context: CoreContext,
   userId: string,
   request: NewAlert,
-): Promise<{ alert: AlertRow; isCreated: boolean }> {
+): Promise<{ alert: AlertRow; isNew: boolean }> {
   return runTransaction(context.db, async (tx) => {
     const user = await lockUser(tx, userId);
     const userAlerts = await refreshAlerts(context, tx, userId);
     const currentKey = getCurrentKey(context, request);
     const existing = userAlerts.find((alert) => getCurrentKey(context, alert) === currentKey);
     if (existing && !isFinished(existing)) {
-      return { alert: existing, isCreated: false };
+      return { alert: existing, isNew: false };
     }
 
     const alert = buildAlert(context, userId, request);
@@ -96,7 +96,7 @@ export function createAlert(
       await tx.delete(alerts).where(eq(alerts.id, existing.id));
     }
     await tx.insert(alerts).values(alert);
-    return { alert, isCreated: true };
+    return { alert, isNew: true };
   });
 }
 

@@ -14,7 +14,7 @@ import { createSession, deleteSession } from './session-service.js';
 import { consumeSignInCode, sendSignInCode } from './sign-in-code-service.js';
 
 /** Per client address, and loose because commuters share their carrier's addresses. */
-const SIGN_IN_RATE_LIMIT: RateLimit = { name: 'sign-in', maxCount: 600, windowS: 600 };
+const SIGN_IN_RATE_LIMIT: RateLimit = { name: 'sign-in', maxCount: 600, windowSec: 600 };
 
 export const authRoutes = createRouter();
 

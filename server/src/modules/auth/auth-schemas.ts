@@ -7,7 +7,7 @@ export const CodeRequestSchema = z.object({
   language: z.enum(['fr', 'en']).optional(),
 });
 
-export const CodeSentSchema = z.object({ resendAfterS: z.int(), lifetimeMin: z.int() });
+export const CodeSentSchema = z.object({ resendAfterSec: z.int(), lifetimeMin: z.int() });
 
 export const CodeVerificationSchema = z.object({
   email: EmailSchema,

@@ -15,7 +15,7 @@ import { buildSignInMail } from './sign-in-mail.js';
 
 const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
-const RESEND_AFTER_S = 60;
+const RESEND_AFTER_SEC = 60;
 const MAX_CODES_PER_HOUR = 5;
 
 type CodeRow = typeof signInCodes.$inferSelect;
@@ -45,7 +45,7 @@ function computeResendDelayMs(latestCodes: CodeRow[], now: Date): number {
   const newest = latestCodes.at(0);
   const oldestCounted = latestCodes.at(MAX_CODES_PER_HOUR - 1);
   const allowedAt = max([
-    newest ? addSeconds(newest.createdAt, RESEND_AFTER_S) : now,
+    newest ? addSeconds(newest.createdAt, RESEND_AFTER_SEC) : now,
     oldestCounted ? addHours(oldestCounted.createdAt, 1) : now,
   ]);
   return allowedAt.getTime() - now.getTime();
@@ -73,7 +73,7 @@ async function storeCode(
   try {
     await db.insert(signInCodes).values({ ...key, salt, codeHash, createdAt });
   } catch (error) {
-    throw isDuplicateKeyError(error) ? createResendError(RESEND_AFTER_S * 1000) : error;
+    throw isDuplicateKeyError(error) ? createResendError(RESEND_AFTER_SEC * 1000) : error;
   }
   return key;
 }
@@ -91,7 +91,7 @@ export async function sendSignInCode(context: AppContext, request: CodeRequest):
     const cause = error instanceof Error && 'code' in error ? String(error.code) : 'unknown';
     throw new ApiError('MAIL_UNAVAILABLE', `The SMTP server did not accept the mail (${cause})`);
   }
-  return { resendAfterS: RESEND_AFTER_S, lifetimeMin: CODE_LIFETIME_MIN };
+  return { resendAfterSec: RESEND_AFTER_SEC, lifetimeMin: CODE_LIFETIME_MIN };
 }
 
 /** Conditional updates count the attempt and use the code, so simultaneous requests cannot share one. */

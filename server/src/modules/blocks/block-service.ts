@@ -14,7 +14,7 @@ import { assertReportNotHidden } from '../reports/report-queries.js';
 import { PROFILE_COLUMNS, serializeAuthor } from '../users/authors.js';
 import type { BlockList } from './block-schemas.js';
 
-const BLOCK_RATE_LIMIT: RateLimit = { name: 'blocks', maxCount: 30, windowS: 3600 };
+const BLOCK_RATE_LIMIT: RateLimit = { name: 'blocks', maxCount: 30, windowSec: 3600 };
 
 export async function listBlocks({ db, clock }: CoreContext, userId: string): Promise<BlockList> {
   const rows = await db

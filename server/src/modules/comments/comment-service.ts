@@ -22,7 +22,7 @@ import {
 import type { Comment, NewComment } from './comment-schemas.js';
 
 const MAX_COMMENTS_PER_REPORT = 500;
-const COMMENT_RATE_LIMIT: RateLimit = { name: 'comments', maxCount: 60, windowS: 600 };
+const COMMENT_RATE_LIMIT: RateLimit = { name: 'comments', maxCount: 60, windowSec: 600 };
 
 type CommentValues = Pick<CommentRow, 'id' | 'reportId' | 'userId' | 'parentId' | 'text'>;
 

@@ -16,9 +16,13 @@ import {
   getStationArea,
   listAreaCalls,
 } from './departure-area.js';
+import type { DepartureList, DepartureQuery } from './departure-schemas.js';
 import { type DepartureSnapshot, getDepartureSnapshot } from './departure-snapshot.js';
-import type { DepartureList, DepartureQuery } from './departures-schemas.js';
-import { isCatchable, toDeparture, toDepartureStatus } from './to-departure.js';
+import {
+  isCatchable,
+  serializeDeparture,
+  serializeDepartureStatus,
+} from './serialize-departure.js';
 
 const LIST_SPAN_MS = millisecondsInHour;
 const INITIAL_SPAN_MS = 4 * millisecondsInMinute;
@@ -104,11 +108,11 @@ export function listDepartures(context: CoreContext, query: DepartureQuery): Dep
     (index) => timetable.platforms[index].stationIndex,
   );
   return {
-    items: calls.map((call) => toDeparture(snapshot, call, origin)),
+    items: calls.map((call) => serializeDeparture(snapshot, call, origin)),
     nextCursor,
-    firstDeparture: firstCall ? toDeparture(snapshot, firstCall, origin) : null,
+    firstDeparture: firstCall ? serializeDeparture(snapshot, firstCall, origin) : null,
     stopCount: new Set(stationIndexes).size,
     modes: listAreaModes(timetable, wholeArea),
-    ...toDepartureStatus(snapshot),
+    ...serializeDepartureStatus(snapshot),
   };
 }

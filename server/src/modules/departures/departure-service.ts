@@ -12,9 +12,13 @@ import {
 import { getPlatformStation } from '../timetables/timetable-queries.js';
 import { filterAreaByLine, findFirstAreaCall, getStationArea } from './departure-area.js';
 import { findCallByKey } from './departure-key.js';
+import type { Departure, DepartureDetail, DepartureStatus } from './departure-schemas.js';
 import { type DepartureSnapshot, getDepartureSnapshot } from './departure-snapshot.js';
-import type { Departure, DepartureDetail, DepartureStatus } from './departures-schemas.js';
-import { toDeparture, toDepartureCall, toDepartureStatus } from './to-departure.js';
+import {
+  serializeDeparture,
+  serializeDepartureCall,
+  serializeDepartureStatus,
+} from './serialize-departure.js';
 
 function findNextCall(snapshot: DepartureSnapshot, call: Call): Call | undefined {
   const { lineIndex, direction } = call.trip.pattern;
@@ -38,7 +42,7 @@ export function findDeparture(
 ): Departure | undefined {
   const snapshot = getDepartureSnapshot(context, networkId);
   const call = findCallByKey(snapshot.timetable, snapshot.realtime, departureKey);
-  return call && toDeparture(snapshot, call);
+  return call && serializeDeparture(snapshot, call);
 }
 
 /** Returns the next departure that runs from the same stop, on the same line and direction. */
@@ -50,11 +54,11 @@ export function findNextDeparture(
   const snapshot = getDepartureSnapshot(context, networkId);
   const call = findCallByKey(snapshot.timetable, snapshot.realtime, departureKey);
   const nextCall = call && findNextCall(snapshot, call);
-  return nextCall && toDeparture(snapshot, nextCall);
+  return nextCall && serializeDeparture(snapshot, nextCall);
 }
 
 export function getDepartureStatus(context: CoreContext, networkId: NetworkId): DepartureStatus {
-  return toDepartureStatus(getDepartureSnapshot(context, networkId));
+  return serializeDepartureStatus(getDepartureSnapshot(context, networkId));
 }
 
 export function getDepartureDetail(
@@ -72,9 +76,9 @@ export function getDepartureDetail(
   const nextCall = findNextCall(snapshot, call);
   const [, ...laterCalls] = listRemainingCalls(call);
   return {
-    departure: toDeparture(snapshot, call, origin),
-    calls: laterCalls.map((laterCall) => toDepartureCall(snapshot.timetable, laterCall)),
-    nextDeparture: nextCall ? toDeparture(snapshot, nextCall, origin) : null,
-    ...toDepartureStatus(snapshot),
+    departure: serializeDeparture(snapshot, call, origin),
+    calls: laterCalls.map((laterCall) => serializeDepartureCall(snapshot.timetable, laterCall)),
+    nextDeparture: nextCall ? serializeDeparture(snapshot, nextCall, origin) : null,
+    ...serializeDepartureStatus(snapshot),
   };
 }

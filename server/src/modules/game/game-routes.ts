@@ -12,8 +12,8 @@ import {
   LeaderboardsSchema,
   MonthSchema,
   MonthWinnersSchema,
+  NewStakeSchema,
   PastStakeSchema,
-  StakeCreationSchema,
   StakeSchema,
 } from './game-schemas.js';
 import { getGame } from './game-service.js';
@@ -42,7 +42,7 @@ gameRoutes.openapi(
     method: 'post',
     path: '/game/stakes',
     ...SIGNED_IN,
-    request: { body: describeBody(StakeCreationSchema) },
+    request: { body: describeBody(NewStakeSchema) },
     responses: { 201: describeJson(StakeSchema, 'The stake, debited'), ...ERROR_RESPONSES },
   }),
   async (c) => c.json(await placeStake(c.var.context, c.var.user.id, c.req.valid('json')), 201),

@@ -11,17 +11,17 @@ export interface LineScore {
   firstReceivedAt: Date;
 }
 
-/** Orders lines from the most troubled. Only lines named by the same report reach the id. */
-export function compareLineScores(left: LineScore, right: LineScore): number {
+/** Highest score first. `lineId` decides only between lines that the same reports name. */
+export function compareLineScores(first: LineScore, second: LineScore): number {
   return (
-    right.score - left.score ||
-    right.reporterCount - left.reporterCount ||
-    left.firstReceivedAt.getTime() - right.firstReceivedAt.getTime() ||
-    (left.lineId < right.lineId ? -1 : 1)
+    second.score - first.score ||
+    second.reporterCount - first.reporterCount ||
+    first.firstReceivedAt.getTime() - second.firstReceivedAt.getTime() ||
+    (first.lineId < second.lineId ? -1 : 1)
   );
 }
 
-/** Adds up the scores of each line, and returns one score a line, the most troubled first. */
+/** Adds up the scores of each line, and returns one score a line, the highest first. */
 export function sumLineScores(lineScores: LineScore[]): LineScore[] {
   const totals = new Map<string, LineScore>();
   for (const lineScore of lineScores) {
@@ -31,12 +31,14 @@ export function sumLineScores(lineScores: LineScore[]): LineScore[] {
   return [...totals.values()].sort(compareLineScores);
 }
 
-function addLineScores(left: LineScore, right: LineScore): LineScore {
+function addLineScores(first: LineScore, second: LineScore): LineScore {
   return {
-    lineId: left.lineId,
-    score: left.score + right.score,
-    reporterCount: left.reporterCount + right.reporterCount,
+    lineId: first.lineId,
+    score: first.score + second.score,
+    reporterCount: first.reporterCount + second.reporterCount,
     firstReceivedAt:
-      left.firstReceivedAt < right.firstReceivedAt ? left.firstReceivedAt : right.firstReceivedAt,
+      first.firstReceivedAt < second.firstReceivedAt
+        ? first.firstReceivedAt
+        : second.firstReceivedAt,
   };
 }

@@ -26,13 +26,13 @@ export const StakeSchema = z
 
 export const PastStakeSchema = StakeSchema.extend({ line: LineSchema }).openapi('PastStake');
 
-export const StakeCreationSchema = z
+export const NewStakeSchema = z
   .strictObject({
     predictionId: IdSchema,
     lineId: IdSchema,
     amount: z.int().min(1).max(MAX_STAKE_FLEEZ),
   })
-  .openapi('StakeCreation');
+  .openapi('NewStake');
 
 const CandidateSchema = z
   .object({
@@ -129,7 +129,7 @@ export const HallOfShameSchema = z
 
 export type Stake = z.infer<typeof StakeSchema>;
 export type PastStake = z.infer<typeof PastStakeSchema>;
-export type StakeCreation = z.infer<typeof StakeCreationSchema>;
+export type NewStake = z.infer<typeof NewStakeSchema>;
 export type Prediction = z.infer<typeof PredictionSchema>;
 export type Game = z.infer<typeof GameSchema>;
 export type DailyBonus = z.infer<typeof DailyBonusSchema>;

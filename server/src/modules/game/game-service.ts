@@ -34,9 +34,9 @@ function rankByFinalScore(
   return candidates
     .map((row) => ({ ...row, score: row.finalScore ?? 0 }))
     .sort(
-      (left, right) =>
-        right.score - left.score ||
-        Number(right.lineId === winningLineId) - Number(left.lineId === winningLineId),
+      (first, second) =>
+        second.score - first.score ||
+        Number(second.lineId === winningLineId) - Number(first.lineId === winningLineId),
     );
 }
 

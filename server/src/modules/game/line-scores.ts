@@ -21,7 +21,7 @@ function matchScoringReports(
   );
 }
 
-/** Returns the score of each line reported on `date`, the most troubled first. */
+/** Returns the score of each line reported on `date`, the highest first. */
 export async function computeDayScores(
   executor: Executor,
   networkId: NetworkId,

@@ -26,9 +26,9 @@ export function selectCandidateLineIds(
   const mainLineIds = timetable.lines
     .map((line) => ({ line, tripCount: countTrips(timetable, line) }))
     .sort(
-      (left, right) =>
-        MODES.indexOf(left.line.mode) - MODES.indexOf(right.line.mode) ||
-        right.tripCount - left.tripCount,
+      (first, second) =>
+        MODES.indexOf(first.line.mode) - MODES.indexOf(second.line.mode) ||
+        second.tripCount - first.tripCount,
     )
     .map(({ line }) => line.id);
   const reportedLineIds = recentScores

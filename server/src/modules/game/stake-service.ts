@@ -18,7 +18,7 @@ import type { NetworkId } from '../networks/network-registry.js';
 import { lockUser } from '../users/user-service.js';
 import { getClosesAt } from './game-calendar.js';
 import { findLineResponse } from './game-lines.js';
-import type { PastStake, Prediction, Stake, StakeCreation } from './game-schemas.js';
+import type { NewStake, PastStake, Prediction, Stake } from './game-schemas.js';
 
 const RECENT_STAKE_COUNT = 30;
 
@@ -115,7 +115,7 @@ function requireOpenPrediction(prediction: PredictionRow | undefined, now: Date)
 
 async function addToPool(
   tx: Transaction,
-  { predictionId, lineId, amount }: StakeCreation,
+  { predictionId, lineId, amount }: NewStake,
 ): Promise<void> {
   const [{ affectedRows }] = await tx
     .update(predictionCandidates)
@@ -137,9 +137,9 @@ async function addToPool(
 export async function placeStake(
   { db, clock }: CoreContext,
   userId: string,
-  creation: StakeCreation,
+  request: NewStake,
 ): Promise<Stake> {
-  const { predictionId, amount } = creation;
+  const { predictionId, amount } = request;
   const hasPredictionId = eq(predictions.id, predictionId);
   // A settlement locks the prediction before its users, so a late stake must take neither lock.
   const [unlockedPrediction] = await db.select().from(predictions).where(hasPredictionId);
@@ -159,8 +159,8 @@ export async function placeStake(
     }
 
     const id = randomUUID();
-    const stake = { ...creation, id, userId, packId, payoutCrowns: null, createdAt: now };
-    await addToPool(tx, creation);
+    const stake = { ...request, id, userId, packId, payoutCrowns: null, createdAt: now };
+    await addToPool(tx, request);
     await tx.insert(stakes).values(stake);
     await tx
       .update(users)

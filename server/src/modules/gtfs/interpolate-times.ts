@@ -22,10 +22,10 @@ function interpolateSpan(span: FeedCall[]): void {
     .map((call, index) => Math.max(1, computeDistanceM(span[index].stop, call.stop)));
   const totalM = hopsM.reduce((sum, hopM) => sum + hopM, 0);
 
-  let travelledM = 0;
+  let traveledM = 0;
   span.slice(1, -1).forEach((call, index) => {
-    travelledM += hopsM[index];
-    call.arrivalSec = startSec + Math.round((durationSec * travelledM) / totalM);
+    traveledM += hopsM[index];
+    call.arrivalSec = startSec + Math.round((durationSec * traveledM) / totalM);
     call.departureSec = call.arrivalSec;
   });
 }

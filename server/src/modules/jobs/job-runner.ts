@@ -5,13 +5,13 @@ import type { AppContext } from '../../context.js';
 import { runWithNamedLock } from '../../db/named-lock.js';
 import { jobRuns } from '../../db/schema/operations.js';
 
-/** Runs `job` unless another instance is still running it after `lockTimeoutS`. */
+/** Runs `job` unless another instance is still running it after `lockTimeoutSec`. */
 export async function runJob(
   context: AppContext,
   job: RecurringTask,
-  lockTimeoutS: number,
+  lockTimeoutSec: number,
 ): Promise<void> {
-  await runWithNamedLock(context.database, `job/${job.name}`, lockTimeoutS, async () => {
+  await runWithNamedLock(context.database, `job/${job.name}`, lockTimeoutSec, async () => {
     const lastSucceededAt = context.clock.getNow();
     await job.run(context);
     await context.db

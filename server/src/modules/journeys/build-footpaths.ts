@@ -72,12 +72,12 @@ function listTransfers(
   from: number,
 ): Map<number, number> {
   const platform = timetable.platforms[from];
-  const neighbours = [
+  const neighbors = [
     ...timetable.stations[platform.stationIndex].platformIndexes,
     ...findNearbyPlatforms(timetable, platform, TRANSFER_RADIUS_M).map((match) => match.index),
   ];
   const durationsSec = new Map(
-    neighbours.map((to) => [to, estimateTransferSec(timetable, from, to)]),
+    neighbors.map((to) => [to, estimateTransferSec(timetable, from, to)]),
   );
 
   for (let edge = feedTransfers.offsets[from]; edge < feedTransfers.offsets[from + 1]; edge++) {

@@ -1,9 +1,13 @@
 import type { TimeRange } from '../realtime/dated-trip.js';
 import type { Report } from '../reports/report-schemas.js';
-import { SEVERITIES, type Severity } from '../traffic-messages/traffic-messages-schemas.js';
+import { SEVERITIES, type Severity } from '../traffic-messages/traffic-message-schemas.js';
 import type { DayNetwork } from './day-network.js';
-import { getTripArrivalSec, getTripDepartureSec } from './raptor/network.js';
-import type { Journey, Ride } from './raptor/network.js';
+import {
+  getTripArrivalSec,
+  getTripDepartureSec,
+  type Journey,
+  type Ride,
+} from './raptor/network.js';
 
 function getRideTimeRange({ forward, originMs }: DayNetwork, ride: Ride): TimeRange {
   return {

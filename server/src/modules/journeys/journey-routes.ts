@@ -4,7 +4,9 @@ import { createRouter, describeJson, ERROR_RESPONSES } from '../../common/router
 import { JourneyListSchema, JourneyQuerySchema } from './journey-schemas.js';
 import { searchJourneys } from './journey-service.js';
 
-export const journeyRoutes = createRouter().openapi(
+export const journeyRoutes = createRouter();
+
+journeyRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/journeys',

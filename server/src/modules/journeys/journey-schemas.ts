@@ -7,9 +7,9 @@ import {
   IdSchema,
   InstantSchema,
 } from '../../common/schemas.js';
-import { DepartureSchema, DepartureStatusSchema } from '../departures/departures-schemas.js';
+import { DepartureSchema, DepartureStatusSchema } from '../departures/departure-schemas.js';
 import { NetworkQuerySchema } from '../networks/network-schemas.js';
-import { SeveritySchema } from '../traffic-messages/traffic-messages-schemas.js';
+import { SeveritySchema } from '../traffic-messages/traffic-message-schemas.js';
 
 const MAX_EXCLUDED_LINE_COUNT = 20;
 

@@ -1,10 +1,10 @@
 import type { CoreContext } from '../../context.js';
 import { getDepartureSnapshot } from '../departures/departure-snapshot.js';
-import { toDepartureStatus } from '../departures/to-departure.js';
+import { serializeDepartureStatus } from '../departures/serialize-departure.js';
 import type { Report } from '../reports/report-schemas.js';
 import { findDetour } from './find-detour.js';
 import type { JourneyList, JourneyQuery, JourneyResponse } from './journey-schemas.js';
-import { prepareSearch, type JourneySearch } from './journey-search.js';
+import { type JourneySearch, prepareSearch } from './journey-search.js';
 import type { Journey } from './raptor/network.js';
 import { findJourneys } from './raptor/router.js';
 import { countClockMinutes, serializeJourney } from './serialize-journey.js';
@@ -17,7 +17,7 @@ export async function searchJourneys(
   const search = await prepareSearch(snapshot, query);
   const activeReports = await context.liveReports.listLastKnownActive(query.network);
   const reports = activeReports.map(({ report }) => report);
-  return { items: await listOptions(search, reports), ...toDepartureStatus(snapshot) };
+  return { items: await listOptions(search, reports), ...serializeDepartureStatus(snapshot) };
 }
 
 /** Returns the best option, then the way round its disruptions if there is one, then the others. */

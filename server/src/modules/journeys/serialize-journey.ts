@@ -2,7 +2,7 @@ import { secondsInMinute } from 'date-fns/constants';
 
 import type { Point } from '../../common/geo.js';
 import { computeSha256 } from '../../common/hash.js';
-import { toDeparture } from '../departures/to-departure.js';
+import { serializeDeparture } from '../departures/serialize-departure.js';
 import { getDatedTrip, isCallSkipped } from '../realtime/dated-trip.js';
 import { getPlatformStation } from '../timetables/timetable-queries.js';
 import type { DayNetwork } from './day-network.js';
@@ -10,8 +10,12 @@ import { findRideSeverity } from './disruptions.js';
 import type { Endpoint } from './endpoints.js';
 import type { JourneyPlace, JourneyResponse, RideLeg, WalkLeg } from './journey-schemas.js';
 import type { JourneySearch } from './journey-search.js';
-import { getTripArrivalSec, getTripDepartureSec } from './raptor/network.js';
-import type { Journey, Ride } from './raptor/network.js';
+import {
+  getTripArrivalSec,
+  getTripDepartureSec,
+  type Journey,
+  type Ride,
+} from './raptor/network.js';
 
 const ID_LENGTH = 12;
 
@@ -64,7 +68,7 @@ function serializeRide({ snapshot, network }: JourneySearch, ride: Ride): RideLe
   const { timetable, realtime, forward, tripIndexes, serviceDays } = network;
   const { boardPosition, alightPosition } = ride;
   const trip = getDatedTrip(timetable, realtime, tripIndexes[ride.trip], serviceDays[ride.trip]);
-  const departure = toDeparture(snapshot, { trip, position: boardPosition });
+  const departure = serializeDeparture(snapshot, { trip, position: boardPosition });
   const calls = Array.from({ length: alightPosition - boardPosition + 1 }, (_, offset) => {
     const position = boardPosition + offset;
     return { position, place: serializePlatform(network, trip.pattern.platformIndexes[position]) };

@@ -1,5 +1,5 @@
 import type { ActiveReport } from '../reports/network-reports.js';
-import type { Severity } from '../traffic-messages/traffic-messages-schemas.js';
+import type { Severity } from '../traffic-messages/traffic-message-schemas.js';
 import type { LineStatus } from './line-status-schemas.js';
 
 const MIN_SEVERE_RIDER_COUNT = 3;

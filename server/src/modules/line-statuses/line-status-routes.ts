@@ -6,7 +6,9 @@ import { createListSchema } from '../../common/schemas.js';
 import { LineStatusQuerySchema, LineStatusSchema } from './line-status-schemas.js';
 import { getLineStatusesBody } from './line-status-service.js';
 
-export const lineStatusRoutes = createRouter().openapi(
+export const lineStatusRoutes = createRouter();
+
+lineStatusRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/line-statuses',

@@ -5,8 +5,8 @@ import type { ActiveReport } from '../reports/network-reports.js';
 import { cacheByTimetable } from '../timetables/cache-by-timetable.js';
 import { findLine } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
-import type { Severity, TrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';
-import { listTrafficMessages } from '../traffic-messages/traffic-messages-service.js';
+import type { Severity, TrafficMessage } from '../traffic-messages/traffic-message-schemas.js';
+import { listTrafficMessages } from '../traffic-messages/traffic-message-service.js';
 import { computeLineStatus } from './compute-line-status.js';
 import type { LineStatus, LineStatusQuery } from './line-status-schemas.js';
 

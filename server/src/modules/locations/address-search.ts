@@ -51,7 +51,7 @@ export function searchAddresses(index: AddressIndex, query: NameQuery): Match<Ad
     ({ item }) => !matchedStreets.has(item.street),
   );
   return selectBestMatches([...streetMatches, ...numberMatches], MAX_ADDRESS_COUNT).map(
-    ({ item, score }) => ({ item: toAddress(item), score }),
+    ({ item, score }) => ({ item: buildAddress(item), score }),
   );
 }
 
@@ -71,7 +71,7 @@ function searchHouseNumbers(index: AddressIndex, query: NameQuery): Match<Street
   );
 }
 
-function toAddress({ street, houseNumber }: StreetMatch): Address {
+function buildAddress({ street, houseNumber }: StreetMatch): Address {
   const { name, postcode, city } = street;
   if (!houseNumber) return { name, postcode, city, lat: street.lat, lng: street.lng };
   const { number, suffix, lat, lng } = houseNumber;

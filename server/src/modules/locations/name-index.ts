@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+
 import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import { expandAbbreviation, isStopWord, splitTerms } from './search-terms.js';
 

@@ -27,7 +27,7 @@ export async function readAddressFile(
     await readCsvStream(
       bytes,
       { separator: 'semicolon', requiredColumns: REQUIRED_COLUMNS },
-      checkSize,
+      assertSizeWithinLimit,
       onRow,
     );
   } catch (error) {
@@ -43,7 +43,7 @@ async function openFile(filePath: string): Promise<AsyncIterable<Buffer>> {
   return signature.equals(GZIP_SIGNATURE) ? pipeline(file, createGunzip(), () => undefined) : file;
 }
 
-function checkSize(readBytes: number): void {
+function assertSizeWithinLimit(readBytes: number): void {
   if (readBytes > MAX_UNZIPPED_BYTES) {
     throw new Error(`it exceeds ${MAX_UNZIPPED_BYTES} bytes unzipped; use one file per department`);
   }

@@ -7,7 +7,7 @@ import { logAction } from './moderation-log.js';
 import type { FlagReason, ItemReference } from './moderation-schemas.js';
 
 const HIDING_FLAG_COUNT = 3;
-const FLAG_RATE_LIMIT: RateLimit = { name: 'flags', maxCount: 60, windowS: 600 };
+const FLAG_RATE_LIMIT: RateLimit = { name: 'flags', maxCount: 60, windowSec: 600 };
 
 /** A repeated flag changes nothing, nor does a flag on an item that a moderator has hidden. */
 export async function flagItem(

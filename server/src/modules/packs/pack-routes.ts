@@ -4,12 +4,7 @@ import { createRouter, describeBody, describeJson, ERROR_RESPONSES } from '../..
 import { createListSchema, IdParamsSchema } from '../../common/schemas.js';
 import { NOT_SUSPENDED, SIGNED_IN } from '../auth/access.js';
 import { getPack, searchPacks } from './pack-queries.js';
-import {
-  PackCreationSchema,
-  PackSchema,
-  PackSearchSchema,
-  PackSummarySchema,
-} from './pack-schemas.js';
+import { NewPackSchema, PackQuerySchema, PackSchema, PackSummarySchema } from './pack-schemas.js';
 import { createPack, joinPack, leavePack } from './pack-service.js';
 
 export const packRoutes = createRouter();
@@ -18,7 +13,7 @@ packRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/packs',
-    request: { query: PackSearchSchema },
+    request: { query: PackQuerySchema },
     responses: {
       200: describeJson(createListSchema(PackSummarySchema), 'Packs whose name contains q'),
       ...ERROR_RESPONSES,
@@ -35,7 +30,7 @@ packRoutes.openapi(
     method: 'post',
     path: '/packs',
     ...NOT_SUSPENDED,
-    request: { body: describeBody(PackCreationSchema) },
+    request: { body: describeBody(NewPackSchema) },
     responses: {
       201: describeJson(PackSchema, 'The pack, with the user as its first member'),
       ...ERROR_RESPONSES,

@@ -32,11 +32,11 @@ export const PackSchema = PackSummarySchema.extend({
   members: z.array(PlayerSchema),
 }).openapi('Pack');
 
-export const PackCreationSchema = z
+export const NewPackSchema = z
   .strictObject({ name: createNameSchema(3, MAX_PACK_NAME_LENGTH) })
-  .openapi('PackCreation');
+  .openapi('NewPack');
 
-export const PackSearchSchema = z.object({
+export const PackQuerySchema = z.object({
   q: createTextSchema(0, MAX_PACK_NAME_LENGTH).optional(),
 });
 

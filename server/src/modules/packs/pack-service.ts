@@ -14,7 +14,11 @@ import { lockUser } from '../users/user-service.js';
 import { getPack, MAX_PACK_MEMBER_COUNT } from './pack-queries.js';
 import type { Pack } from './pack-schemas.js';
 
-const PACK_CREATION_LIMIT: RateLimit = { name: 'pack-creation', maxCount: 30, windowS: 3600 };
+const PACK_CREATION_RATE_LIMIT: RateLimit = {
+  name: 'pack-creation',
+  maxCount: 30,
+  windowSec: 3600,
+};
 
 /** Serializes the membership changes of one pack, and returns its member count under the lock. */
 async function lockPack(tx: Transaction, packId: string): Promise<number> {
@@ -40,7 +44,7 @@ export async function createPack(
   userId: string,
   name: string,
 ): Promise<Pack> {
-  await enforceRateLimit(context, PACK_CREATION_LIMIT, userId);
+  await enforceRateLimit(context, PACK_CREATION_RATE_LIMIT, userId);
   return runTransaction(context.db, async (tx) => {
     refusePackMember(await lockUser(tx, userId));
     const packId = randomUUID();

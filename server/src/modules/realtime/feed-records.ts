@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { forEachInTimeSlices } from '../../common/time-slicing.js';
-import { SeveritySchema } from '../traffic-messages/traffic-messages-schemas.js';
+import { SeveritySchema } from '../traffic-messages/traffic-message-schemas.js';
 
 const FeedInstantSchema = z.iso.datetime({
   offset: true,

@@ -1,7 +1,7 @@
 import { appendToGroup } from '../../common/collections.js';
 import { forEachInTimeSlices } from '../../common/time-slicing.js';
 import type { Timetable } from '../timetables/timetable.js';
-import type { MatchedTrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';
+import type { MatchedTrafficMessage } from '../traffic-messages/traffic-message-schemas.js';
 import type { AddedTrip, ScheduledTrip } from './dated-trip.js';
 import type { DelayRange, RealtimeState, TripState } from './realtime-state.js';
 import { buildTripState, createTripUpdate, type TripUpdate } from './trip-state.js';

@@ -1,4 +1,4 @@
-import type { MatchedTrafficMessage } from '../traffic-messages/traffic-messages-schemas.js';
+import type { MatchedTrafficMessage } from '../traffic-messages/traffic-message-schemas.js';
 import type { AddedTrip } from './dated-trip.js';
 
 /** A delay outside this range is a feed error: it is ignored and counted. */

@@ -9,7 +9,7 @@ import { assertReportActive } from './report-queries.js';
 import { changeReport } from './report-writes.js';
 
 const REQUIRED_VOTE_COUNT = 2;
-const VOTE_RATE_LIMIT: RateLimit = { name: 'resolution-votes', maxCount: 120, windowS: 600 };
+const VOTE_RATE_LIMIT: RateLimit = { name: 'resolution-votes', maxCount: 120, windowSec: 600 };
 
 /** The votes that count: the author's own, and those newer than the last thank. */
 export function listCurrentVotes(

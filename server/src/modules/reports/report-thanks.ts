@@ -10,7 +10,7 @@ import { assertReportActive } from './report-queries.js';
 import { computeResolvedAt } from './report-resolution.js';
 import { changeReport } from './report-writes.js';
 
-const THANK_RATE_LIMIT: RateLimit = { name: 'thanks', maxCount: 120, windowS: 600 };
+const THANK_RATE_LIMIT: RateLimit = { name: 'thanks', maxCount: 120, windowSec: 600 };
 
 /** Returns those of `reportIds` that the user has thanked. */
 export async function findThankedReportIds(

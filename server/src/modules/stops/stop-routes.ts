@@ -7,7 +7,7 @@ import { createListSchema, IdParamsSchema } from '../../common/schemas.js';
 import { NetworkQuerySchema } from '../networks/network-schemas.js';
 import { cacheByTimetable } from '../timetables/cache-by-timetable.js';
 import { findStation } from '../timetables/timetable-queries.js';
-import { StopSchema, StopsQuerySchema } from './stop-schemas.js';
+import { StopQuerySchema, StopSchema } from './stop-schemas.js';
 import {
   listMainStops,
   listStops,
@@ -43,7 +43,7 @@ stopRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/stops',
-    request: { query: StopsQuerySchema },
+    request: { query: StopQuerySchema },
     responses: {
       200: describeJson(
         createListSchema(StopSchema),

@@ -20,7 +20,7 @@ export const StopSchema = z
   })
   .openapi('Stop');
 
-export const StopsQuerySchema = z.object({
+export const StopQuerySchema = z.object({
   network: NetworkIdSchema,
   lat: LatitudeParamSchema.optional(),
   lng: LongitudeParamSchema.optional(),
@@ -29,4 +29,4 @@ export const StopsQuerySchema = z.object({
 });
 
 export type Stop = z.infer<typeof StopSchema>;
-export type StopsQuery = z.infer<typeof StopsQuerySchema>;
+export type StopQuery = z.infer<typeof StopQuerySchema>;

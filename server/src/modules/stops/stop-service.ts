@@ -3,7 +3,7 @@ import type { Bounds, Point } from '../../common/geo.js';
 import { findNearbyStations } from '../timetables/spatial-search.js';
 import { getStationLines } from '../timetables/timetable-queries.js';
 import type { Station, Timetable } from '../timetables/timetable.js';
-import type { Stop, StopsQuery } from './stop-schemas.js';
+import type { Stop, StopQuery } from './stop-schemas.js';
 
 export const MAX_STOP_COUNT = 150;
 /** Covers every rail and tram station of Île-de-France, and fits in a phone's offline cache. */
@@ -23,7 +23,7 @@ export function serializeStop(timetable: Timetable, station: Station): Stop {
   };
 }
 
-export function listStops(timetable: Timetable, { lat, lng, radiusM, bbox }: StopsQuery): Stop[] {
+export function listStops(timetable: Timetable, { lat, lng, radiusM, bbox }: StopQuery): Stop[] {
   if (bbox && lat === undefined && lng === undefined) return listStopsInBox(timetable, bbox);
   if (!bbox && lat !== undefined && lng !== undefined) {
     return listNearbyStops(timetable, { lat, lng }, radiusM);

@@ -6,7 +6,7 @@ import type { RealtimeStateBuilder } from '../realtime/realtime-state-builder.js
 import { resolveLineIndexes, resolvePlatformIndexes } from '../realtime/resolve-feed-ids.js';
 import type { Timetable } from '../timetables/timetable.js';
 import { readAlertText } from './message-text.js';
-import type { ActivePeriod, MatchedTrafficMessage, Severity } from './traffic-messages-schemas.js';
+import type { ActivePeriod, MatchedTrafficMessage, Severity } from './traffic-message-schemas.js';
 
 const { Effect, SeverityLevel } = bindings.transit_realtime.Alert;
 /** The last instant that has a four-digit year. Feeds use larger values for "no end". */

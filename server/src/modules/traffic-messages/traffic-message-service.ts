@@ -10,19 +10,19 @@ import {
   type TrafficMessage,
   type TrafficMessageList,
   type TrafficMessageQuery,
-} from './traffic-messages-schemas.js';
+} from './traffic-message-schemas.js';
 
 const MAX_FRESH_AGE_MS = 10 * millisecondsInMinute;
 
-/** Returns the message with its current or next period, or nothing once every period is over. */
-function toTrafficMessages(
+/** Returns the message with its current or next period, or undefined once every period is over. */
+function serializeTrafficMessage(
   { periods, ...message }: MatchedTrafficMessage,
   now: Date,
-): TrafficMessage[] {
+): TrafficMessage | undefined {
   const period = periods.find(({ to }) => to === null || to > now);
-  if (!period) return [];
+  if (!period) return undefined;
   const from = period.from.toISOString();
-  return [{ ...message, from, to: period.to?.toISOString() ?? null, isActive: period.from <= now }];
+  return { ...message, from, to: period.to?.toISOString() ?? null, isActive: period.from <= now };
 }
 
 function compareMessages(first: TrafficMessage, second: TrafficMessage): number {
@@ -38,7 +38,7 @@ export function listTrafficMessages(context: CoreContext, networkId: NetworkId):
   const now = context.clock.getNow();
   const { trafficMessages } = context.realtime.get(context.timetables.get(networkId));
   return trafficMessages
-    .flatMap((message) => toTrafficMessages(message, now))
+    .flatMap((message) => serializeTrafficMessage(message, now) ?? [])
     .sort(compareMessages);
 }
 

@@ -1,7 +1,7 @@
 import { beforeAll, beforeEach } from 'vitest';
 
-import { importTestFeed } from '../support/gtfs-feed.js';
-import { useTestServer } from '../support/test-server.js';
+import { importTestFeed } from './gtfs-feed.js';
+import { useTestServer } from './test-server.js';
 
 export const LINE_A = 'lyon-metro-a';
 export const LINE_D = 'lyon-metro-d';

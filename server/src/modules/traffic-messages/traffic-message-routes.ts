@@ -1,10 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import { createRouter, describeJson, ERROR_RESPONSES } from '../../common/router.js';
-import { TrafficMessageListSchema, TrafficMessageQuerySchema } from './traffic-messages-schemas.js';
-import { getTrafficMessageList } from './traffic-messages-service.js';
+import { TrafficMessageListSchema, TrafficMessageQuerySchema } from './traffic-message-schemas.js';
+import { getTrafficMessageList } from './traffic-message-service.js';
 
-export const trafficMessageRoutes = createRouter().openapi(
+export const trafficMessageRoutes = createRouter();
+
+trafficMessageRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/traffic-messages',

@@ -16,8 +16,8 @@ import { isFeedStale } from '../realtime/realtime-state.js';
 import { getPlatformStation } from '../timetables/timetable-queries.js';
 import type { Timetable } from '../timetables/timetable.js';
 import { createDepartureKey } from './departure-key.js';
+import type { Departure, DepartureCall, DepartureStatus } from './departure-schemas.js';
 import { type DepartureSnapshot, MAX_LIVE_AGE_MS } from './departure-snapshot.js';
-import type { Departure, DepartureCall, DepartureStatus } from './departures-schemas.js';
 
 type CallTimes = Pick<Departure, 'scheduledAt' | 'expectedAt' | 'delayMin'>;
 
@@ -25,7 +25,7 @@ function formatInstant(instantMs: number): string {
   return new Date(instantMs).toISOString();
 }
 
-function toCallTimes(scheduledMs: number, expectedMs: number): CallTimes {
+function serializeCallTimes(scheduledMs: number, expectedMs: number): CallTimes {
   return {
     scheduledAt: formatInstant(scheduledMs),
     expectedAt: formatInstant(expectedMs),
@@ -61,7 +61,11 @@ function getLiveUntil(call: Call): string | null {
 }
 
 /** `origin` is the rider's position. Without it the walking fields are null. */
-export function toDeparture(snapshot: DepartureSnapshot, call: Call, origin?: Point): Departure {
+export function serializeDeparture(
+  snapshot: DepartureSnapshot,
+  call: Call,
+  origin?: Point,
+): Departure {
   const { timetable, airConditioning } = snapshot;
   const { pattern, state } = call.trip;
   const platform = timetable.platforms[getCallPlatformIndex(call)];
@@ -76,7 +80,7 @@ export function toDeparture(snapshot: DepartureSnapshot, call: Call, origin?: Po
     line: { id: lineId, shortName, mode, color },
     direction: pattern.direction,
     missionCode: pattern.missionCode,
-    ...toCallTimes(getScheduledDepartureMs(call), getExpectedDepartureMs(call)),
+    ...serializeCallTimes(getScheduledDepartureMs(call), getExpectedDepartureMs(call)),
     cancelled: isCallSkipped(call),
     // Only for trains is the GTFS `platform_code` a track number.
     track: state?.tracks[call.position] ?? (isTrainMode(mode) ? platform.code : null),
@@ -89,18 +93,18 @@ export function toDeparture(snapshot: DepartureSnapshot, call: Call, origin?: Po
   };
 }
 
-export function toDepartureCall(timetable: Timetable, call: Call): DepartureCall {
+export function serializeDepartureCall(timetable: Timetable, call: Call): DepartureCall {
   const station = getPlatformStation(timetable, getCallPlatformIndex(call));
   return {
     stopId: station.id,
     stopName: station.name,
-    ...toCallTimes(getScheduledArrivalMs(call), getExpectedArrivalMs(call)),
+    ...serializeCallTimes(getScheduledArrivalMs(call), getExpectedArrivalMs(call)),
     cancelled: isCallSkipped(call),
     canAlight: call.trip.pattern.canAlight[call.position] === 1,
   };
 }
 
-export function toDepartureStatus({
+export function serializeDepartureStatus({
   timetable,
   realtime,
   now,
