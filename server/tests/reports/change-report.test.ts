@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { flagAsNewUsers } from '../support/moderation.js';
 import { useReportServer } from '../support/report-server.js';
 import { createReport, listReportIds } from '../support/reports.js';
 
@@ -20,6 +21,15 @@ describe('PATCH /reports/:id', () => {
     expect((await users.otherUser.patch(`/reports/${id}`, { note: 'x' })).status).toBe(403);
   });
 
+  it('refuses to change a hidden note, which a moderator has yet to review', async () => {
+    const { id } = await createReport(users.author, { note: 'Billets à vendre' });
+    await flagAsNewUsers(server, { kind: 'report', id }, 3);
+
+    const response = await users.author.patch(`/reports/${id}`, { note: 'Quai bondé' });
+
+    expect(response.errorCode).toBe('REPORT_HIDDEN');
+  });
+
   it('refuses to clear the note of a lost item', async () => {
     const { id } = await createReport(users.author, { type: 'lost_item', note: 'Écharpe bleue' });
 
@@ -36,6 +46,15 @@ describe('DELETE /reports/:id', () => {
     await users.author.delete(`/reports/${id}`);
 
     expect(await listReportIds(server.api)).not.toContain(id);
+  });
+
+  it('erases the note and rounds the position at once', async () => {
+    const { id } = await createReport(users.author, { note: 'Devant chez moi' });
+
+    await users.author.delete(`/reports/${id}`);
+
+    const { body } = await users.author.get('/me/export');
+    expect(body.reports).toMatchObject([{ id, note: null, lat: 45.76, lng: 4.83 }]);
   });
 
   it('makes the detail answer that the report was deleted', async () => {

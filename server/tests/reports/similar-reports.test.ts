@@ -62,6 +62,14 @@ describe('confirmingRiderCount', () => {
     expect((await getReport(server.api, id)).confirmingRiderCount).toBe(2);
   });
 
+  it('ignores later reports near an expired one, whose position they would reveal', async () => {
+    const { id } = await createReport(users.author, ON_LINE_A);
+    server.clock.advance({ minutes: 30 });
+    await createReport(users.otherUser, ON_LINE_A);
+
+    expect((await getReport(server.api, id)).confirmingRiderCount).toBe(0);
+  });
+
   it.each([...OTHER_DISRUPTIONS, { name: 'of another type', overrides: { type: 'works' } }])(
     'ignores a report $name',
     async ({ overrides }) => {
