@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
@@ -16,6 +14,7 @@ import {
   saveTimetable,
 } from '../../src/modules/timetables/timetable-storage.js';
 import { runConcurrently } from '../support/api-client.js';
+import { runCli } from '../support/cli.js';
 import { buildImportOptions, importTestFeed, type TestFeed } from '../support/gtfs-feed.js';
 import { spawnEntryPoint } from '../support/server-process.js';
 import { lockTable } from '../support/table-lock.js';
@@ -48,12 +47,7 @@ async function writeFeedZip(feed: TestFeed) {
 }
 
 async function runImportCommand(feed: TestFeed) {
-  const zipPath = await writeFeedZip(feed);
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli.ts', 'import-gtfs', 'lyon', zipPath],
-    { env: { ...process.env, DATABASE_URL: server.context.database.url } },
-  );
+  return runCli(server, 'import-gtfs', 'lyon', await writeFeedZip(feed));
 }
 
 describe('importGtfs', () => {

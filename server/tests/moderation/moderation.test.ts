@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { countStatuses, runConcurrently } from '../support/api-client.js';
+import { runCli } from '../support/cli.js';
 import { createComment, postComment } from '../support/comments.js';
 import { flagAsNewUsers, flagItem, type ItemReference, postAction } from '../support/moderation.js';
 import { useReportServer } from '../support/report-server.js';
@@ -233,16 +232,8 @@ describe('a suspension', () => {
 });
 
 describe('operator commands', () => {
-  function runCli(...commandArguments: string[]) {
-    return promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', 'src/cli.ts', ...commandArguments],
-      { env: { ...process.env, DATABASE_URL: server.context.database.url } },
-    );
-  }
-
   it('set-role opens the queue to an existing session', async () => {
-    await runCli('set-role', users.author.email, 'moderator');
+    await runCli(server, 'set-role', users.author.email, 'moderator');
 
     expect((await users.author.get('/moderation/queue')).status).toBe(200);
   });
@@ -250,7 +241,7 @@ describe('operator commands', () => {
   it('set-suspension reinstates a suspended user', async () => {
     const user = await server.createUser({ suspendedAt: server.clock.getNow() });
 
-    await runCli('set-suspension', user.email, 'false');
+    await runCli(server, 'set-suspension', user.email, 'false');
 
     expect((await postReport(user)).status).toBe(201);
   });

@@ -1,13 +1,11 @@
-import { text } from 'node:stream/consumers';
-
 import { expect, it } from 'vitest';
 
 import { saveDocument } from '../../src/modules/realtime/document-storage.js';
 import { listStatusEntries } from '../../src/modules/status/status-report.js';
+import { runCli } from '../support/cli.js';
 import { importTestFeed } from '../support/gtfs-feed.js';
 import { useReportServer } from '../support/report-server.js';
 import { createReport } from '../support/reports.js';
-import { spawnEntryPoint } from '../support/server-process.js';
 
 const { server, users } = useReportServer();
 
@@ -60,9 +58,7 @@ it('warns of a flag that has waited for more than a day', async () => {
 });
 
 it('prints one line an entry', async () => {
-  const environment = { DATABASE_URL: server.context.database.url };
+  const { stdout } = await runCli(server, 'get-status');
 
-  const { child } = spawnEntryPoint(['src/cli.ts', 'get-status'], environment);
-
-  expect(await text(child.stdout)).toContain('ok   timetable lyon: service until 2099-12-31\n');
+  expect(stdout).toContain('ok   timetable lyon: service until 2099-12-31\n');
 });

@@ -1,24 +1,14 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { describe, expect, it } from 'vitest';
 
 import { createApp } from '../../src/app.js';
 import { startHttpServer } from '../../src/http-server.js';
+import { runCli } from '../support/cli.js';
 import { type TestUser, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
 async function getIsPremium(user: TestUser) {
   return (await user.get('/me')).body.isPremium;
-}
-
-function runSetPremium(email: string, isPremium: string) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli.ts', 'set-premium', email, isPremium],
-    { env: { ...process.env, DATABASE_URL: server.context.database.url } },
-  );
 }
 
 describe('the production app', () => {
@@ -42,13 +32,13 @@ describe('set-premium', () => {
   it('grants premium to the account with that email, in any case', async () => {
     const user = await server.createUser();
 
-    await runSetPremium(user.email.toUpperCase(), 'true');
+    await runCli(server, 'set-premium', user.email.toUpperCase(), 'true');
 
     expect(await getIsPremium(user)).toBe(true);
   });
 
   it('fails for an unknown email', async () => {
-    await expect(runSetPremium('nobody@pepin.test', 'true')).rejects.toThrow(
+    await expect(runCli(server, 'set-premium', 'nobody@pepin.test', 'true')).rejects.toThrow(
       'No account has the email nobody@pepin.test',
     );
   });

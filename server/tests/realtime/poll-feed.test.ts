@@ -28,7 +28,7 @@ const SETTING = {
 };
 const server = useTestServer({ environment: { REALTIME_FEEDS: JSON.stringify([SETTING]) } });
 
-function poll(handler: RequestListener, timeoutMs = server.context.config.REALTIME_TIMEOUT_MS) {
+function pollFeed(handler: RequestListener, timeoutMs = server.context.config.REALTIME_TIMEOUT_MS) {
   handleRequest = handler;
   const config = { ...server.context.config, REALTIME_TIMEOUT_MS: timeoutMs };
   return pollTransitFeed({ ...server.context, config });
@@ -72,10 +72,10 @@ it.each<[string, RequestListener, number?]>([
   ['a body past the size limit', (_, response) => response.end(Buffer.alloc(15_000_001))],
   ['a closed connection', (request) => request.destroy()],
 ])('keeps the last good data with its age after %s', async (_, handler, timeoutMs) => {
-  await poll(sendCapture);
+  await pollFeed(sendCapture);
   server.clock.advance({ minutes: 1 });
 
-  await poll(handler, timeoutMs);
+  await pollFeed(handler, timeoutMs);
 
   expect(await getBellecourDepartures()).toMatchObject({
     updatedAt: '2027-01-12T07:00:00.000Z',
@@ -85,7 +85,7 @@ it.each<[string, RequestListener, number?]>([
 });
 
 it('serves the timetable as scheduled when the feed has never answered', async () => {
-  await poll((_, response) => response.writeHead(500).end());
+  await pollFeed((_, response) => response.writeHead(500).end());
 
   expect(await getBellecourDepartures()).toMatchObject({
     source: 'scheduled',
@@ -94,16 +94,16 @@ it('serves the timetable as scheduled when the feed has never answered', async (
 });
 
 it('is fresh again after the next good read', async () => {
-  await poll(sendCapture);
-  await poll((_, response) => response.writeHead(500).end());
+  await pollFeed(sendCapture);
+  await pollFeed((_, response) => response.writeHead(500).end());
 
-  await poll(sendCapture);
+  await pollFeed(sendCapture);
 
   expect((await getBellecourDepartures()).isStale).toBe(false);
 });
 
 it("logs a failure without the feed's key", async () => {
-  await poll((_, response) => response.writeHead(403).end());
+  await pollFeed((_, response) => response.writeHead(403).end());
 
   expect(logLines.join('')).toContain('the HTTP status is 403');
   expect(logLines.join('')).not.toContain('secret');

@@ -9,11 +9,11 @@ const server = useTestServer();
 
 const SKIPPED = { scheduleRelationship: 'SKIPPED' };
 
-function at(time: string, date?: string) {
+function buildEvent(time: string, date?: string) {
   return { time: toUnixTime(time, date) };
 }
 
-function updateTrip(tripId: string, ...stopTimeUpdate: object[]) {
+function buildTripUpdate(tripId: string, ...stopTimeUpdate: object[]) {
   return { trip: { tripId }, stopTimeUpdate };
 }
 
@@ -66,7 +66,7 @@ beforeEach(() => deleteDocuments(server));
 it.each([
   [
     'matches by stop when there is no stop_sequence',
-    [{ stopId: 'Bellecour', departure: at('08:17') }],
+    [{ stopId: 'Bellecour', departure: buildEvent('08:17') }],
     '08:10, 08:17, 08:22, 08:27',
   ],
   [
@@ -91,7 +91,7 @@ it.each([
   ],
   [
     'uses the arrival when the departure is empty',
-    [{ stopId: 'Foch', arrival: at('08:26:30'), departure: {} }],
+    [{ stopId: 'Foch', arrival: buildEvent('08:26:30'), departure: {} }],
     '08:10, 08:15, 08:20, 08:26:30',
   ],
   [
@@ -121,14 +121,14 @@ it.each([
   [
     'keeps a stop that is both timed and skipped',
     [
-      { stopId: 'Foch', departure: at('08:26') },
+      { stopId: 'Foch', departure: buildEvent('08:26') },
       { stopId: 'Foch', ...SKIPPED },
     ],
     '08:10, 08:15, 08:20, 08:26',
   ],
   [
     'moves the stops before an early one, to keep their order',
-    [{ stopId: 'Cordeliers', departure: at('08:13') }],
+    [{ stopId: 'Cordeliers', departure: buildEvent('08:13') }],
     '08:03, 08:08, 08:13, 08:18',
   ],
   [
@@ -138,18 +138,18 @@ it.each([
   ],
   [
     'ignores an advance of two hours',
-    [{ stopId: 'Perrache', departure: at('06:10') }],
+    [{ stopId: 'Perrache', departure: buildEvent('06:10') }],
     '08:10, 08:15, 08:20, 08:25',
   ],
   [
     'follows a call to another platform of its station',
-    [{ stopId: 'Foch north', stopSequence: 4, departure: at('08:26') }],
+    [{ stopId: 'Foch north', stopSequence: 4, departure: buildEvent('08:26') }],
     '08:10, 08:15, 08:20, 08:26',
   ],
   [
     'keeps a skip when a detour calls at another platform',
     [
-      { stopId: 'Foch north', stopSequence: 9, departure: at('08:22') },
+      { stopId: 'Foch north', stopSequence: 9, departure: buildEvent('08:22') },
       { stopId: 'Foch', ...SKIPPED },
     ],
     '08:10, 08:15, 08:20, cancelled',
@@ -160,7 +160,7 @@ it.each([
     '08:10, 08:15, 08:20, 08:25',
   ],
 ])('%s', async (_, stopTimeUpdates, expected) => {
-  await importTripUpdates(server, [updateTrip('A-1', ...stopTimeUpdates)]);
+  await importTripUpdates(server, [buildTripUpdate('A-1', ...stopTimeUpdates)]);
 
   expect(await listTripTimes()).toBe(expected);
 });
@@ -197,7 +197,7 @@ it.each([
 
 it('neither cancels nor doubles a trip when the feed has only an unknown one', async () => {
   await importTripUpdates(server, [
-    updateTrip('unknown', { stopId: 'Bellecour', departure: at('08:17') }),
+    buildTripUpdate('unknown', { stopId: 'Bellecour', departure: buildEvent('08:17') }),
   ]);
 
   expect(await listAt('bellecour')).toEqual(['A 08:15']);
@@ -206,7 +206,7 @@ it('neither cancels nor doubles a trip when the feed has only an unknown one', a
 it("matches an update with no start_date to yesterday's trip past midnight", async () => {
   server.clock.setNow('2027-01-12T23:05:00Z');
   await importTripUpdates(server, [
-    updateTrip('B-3', { stopId: 'Gerland', departure: { delay: 120 } }),
+    buildTripUpdate('B-3', { stopId: 'Gerland', departure: { delay: 120 } }),
   ]);
 
   expect(await listAt('gerland')).toEqual(['B 00:10 at 00:12']);
@@ -214,15 +214,17 @@ it("matches an update with no start_date to yesterday's trip past midnight", asy
 
 it('lists a late and an early vehicle by expected time, whatever their scheduled time', async () => {
   await importTripUpdates(server, [
-    updateTrip('B-1', { stopId: 'Gerland', departure: at('08:04') }),
-    updateTrip('B-2', { stopId: 'Gerland', departure: at('08:58') }),
+    buildTripUpdate('B-1', { stopId: 'Gerland', departure: buildEvent('08:04') }),
+    buildTripUpdate('B-2', { stopId: 'Gerland', departure: buildEvent('08:58') }),
   ]);
 
   expect(await listAt('gerland')).toEqual(['B 07:30 at 08:04', 'B 09:05 at 08:58']);
 });
 
 it('matches the second visit of a stop by its time', async () => {
-  await importTripUpdates(server, [updateTrip('C-1', { stopId: 'Cuire', departure: at('08:42') })]);
+  await importTripUpdates(server, [
+    buildTripUpdate('C-1', { stopId: 'Cuire', departure: buildEvent('08:42') }),
+  ]);
 
   expect(await listAt('cuire')).toEqual(['C 08:10', 'C 08:40 at 08:42']);
 });
@@ -234,7 +236,7 @@ it('matches one run of a frequency-based trip by start_time', async () => {
 });
 
 it('never marks a cancelled departure as catchable', async () => {
-  await importTripUpdates(server, [updateTrip('A-1', { stopId: 'Perrache', ...SKIPPED })]);
+  await importTripUpdates(server, [buildTripUpdate('A-1', { stopId: 'Perrache', ...SKIPPED })]);
 
   const { items } = await getDepartures(server, 'lat=45.7578&lng=4.832');
 
@@ -243,7 +245,7 @@ it('never marks a cancelled departure as catchable', async () => {
 
 it('gives no live mark to the calls before the first prediction', async () => {
   await importTripUpdates(server, [
-    updateTrip('A-1', { stopId: 'Foch', departure: { delay: 60 } }),
+    buildTripUpdate('A-1', { stopId: 'Foch', departure: { delay: 60 } }),
   ]);
 
   expect((await getDepartures(server, 'stopId=lyon-bellecour')).items).toMatchObject([
@@ -276,14 +278,14 @@ it('replaces every earlier update with a header-only feed', async () => {
 });
 
 describe('an added trip', () => {
-  const FOCH_CALL = { stopId: 'Foch', arrival: at('08:12') };
+  const FOCH_CALL = { stopId: 'Foch', arrival: buildEvent('08:12') };
 
   it('is listed at its known stops, towards its last one', async () => {
     await importTripUpdates(server, [
       addTrip(
         'A',
-        { stopId: 'Unknown', departure: at('08:02') },
-        { stopId: 'Bellecour', departure: at('08:05') },
+        { stopId: 'Unknown', departure: buildEvent('08:02') },
+        { stopId: 'Bellecour', departure: buildEvent('08:05') },
         FOCH_CALL,
       ),
     ]);
@@ -296,7 +298,7 @@ describe('an added trip', () => {
 
   it('is ignored on an unknown line', async () => {
     await importTripUpdates(server, [
-      addTrip('Z', { stopId: 'Bellecour', departure: at('08:05') }, FOCH_CALL),
+      addTrip('Z', { stopId: 'Bellecour', departure: buildEvent('08:05') }, FOCH_CALL),
     ]);
 
     expect(await listAt('bellecour')).toEqual(['A 08:15']);
@@ -306,15 +308,15 @@ describe('an added trip', () => {
     await importTripUpdates(server, [
       addTrip(
         'A',
-        { stopId: 'Perrache', departure: at('08:01') },
-        { stopId: 'Bellecour', departure: at('08:05') },
+        { stopId: 'Perrache', departure: buildEvent('08:01') },
+        { stopId: 'Bellecour', departure: buildEvent('08:05') },
         FOCH_CALL,
       ),
     ]);
     const [{ departureKey }] = (await getDepartures(server, 'stopId=lyon-bellecour')).items;
 
     await importTripUpdates(server, [
-      addTrip('A', { stopId: 'Bellecour', departure: at('08:08') }, FOCH_CALL),
+      addTrip('A', { stopId: 'Bellecour', departure: buildEvent('08:08') }, FOCH_CALL),
     ]);
 
     const { body } = await server.api.get(`/departures/${departureKey}`);

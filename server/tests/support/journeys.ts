@@ -4,14 +4,10 @@ import { listOptions } from '../../src/modules/journeys/journey-service.js';
 import { EMPTY_REALTIME_STATE } from '../../src/modules/realtime/realtime-state.js';
 import { parseServiceDay } from '../../src/modules/timetables/service-days.js';
 import type { Timetable } from '../../src/modules/timetables/timetable.js';
+import { formatTime } from './departures.js';
 
 /** A Tuesday in winter, when Paris is at UTC+1. */
 const TEST_DATE = '2027-01-12';
-
-const timeFormat = new Intl.DateTimeFormat('fr-FR', {
-  timeZone: 'Europe/Paris',
-  timeStyle: 'medium',
-});
 
 export interface TripUpdate {
   tripId: string;
@@ -23,10 +19,6 @@ export interface TripUpdate {
 
 export function toInstant(time: string, date = TEST_DATE) {
   return new Date(`${date}T${time}+01:00`);
-}
-
-function formatTime(instant: string) {
-  return timeFormat.format(new Date(instant)).replace(/:00$/, '');
 }
 
 /** For example `walk 3 min, A Perrache 08:00 > Bellecour 08:02`. */

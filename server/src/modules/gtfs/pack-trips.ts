@@ -33,9 +33,11 @@ export function packTrips(patterns: FeedPattern[]): TripTables {
       profileOffsets: Int32Array.from(trips, (trip) => getProfileOffset(trip.profile)),
     },
     profiles: {
-      arrivalOffsetsSec: concatenate(profiles.map((profile) => profile.arrivalOffsetsSec)),
-      departureOffsetsSec: concatenate(profiles.map((profile) => profile.departureOffsetsSec)),
-      stopSequences: concatenate(profiles.map((profile) => profile.stopSequences)),
+      arrivalOffsetsSec: concatenateArrays(profiles.map((profile) => profile.arrivalOffsetsSec)),
+      departureOffsetsSec: concatenateArrays(
+        profiles.map((profile) => profile.departureOffsetsSec),
+      ),
+      stopSequences: concatenateArrays(profiles.map((profile) => profile.stopSequences)),
     },
     services,
     firstServiceDay: serviceDays.reduce((first, day) => Math.min(first, day)),
@@ -61,7 +63,7 @@ function createOffsetLookup<Item>(
   return (item) => offsets.get(item) ?? -1;
 }
 
-function concatenate(arrays: Int32Array[]): Int32Array {
+function concatenateArrays(arrays: Int32Array[]): Int32Array {
   const result = new Int32Array(arrays.reduce((sum, array) => sum + array.length, 0));
   let offset = 0;
   for (const array of arrays) {
