@@ -81,7 +81,7 @@ it.each([
   ],
   [
     'prefers the time to a delay that disagrees',
-    [{ stopId: 'Foch', departure: { ...at('08:27'), delay: 600 } }],
+    [{ stopId: 'Foch', departure: { ...buildEvent('08:27'), delay: 600 } }],
     '08:10, 08:15, 08:20, 08:27',
   ],
   [
