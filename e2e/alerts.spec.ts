@@ -11,8 +11,9 @@ import {
   listNotifications,
   tapNotification,
 } from './support/notifications';
-import { BELLECOUR } from './support/reports';
 
+/** About 250 m from the platforms. */
+const NORTH_OF_BELLECOUR = { lat: 45.76, lng: 4.8335 };
 const BELL_NAME = 'Me dire quand partir';
 
 function getOnlyItem<Item>(items: Item[]) {
@@ -36,11 +37,11 @@ test('check 7: a delay of 5 min moves the alert and its notification 5 min later
   openRider,
 }) => {
   const [{ departureKey }] = await listLaterDepartures(api, 'lyon', 'lyon-bellecour');
-  const rider = await openRider({ email: createEmail(), position: BELLECOUR, path: '/alerts' });
+  const rider = await openRider({ email: createEmail(), position: NORTH_OF_BELLECOUR, path: '/alerts' });
   const { page } = rider;
   await page.clock.install();
   await rider.goto(`/departures/${departureKey}`);
-  await expect(page.getByText(/min à pied/)).toBeVisible();
+  await expect(page.getByText(/min à pied/).first()).toBeVisible();
   await page.getByRole('button', { name: BELL_NAME }).click();
   await page.getByRole('button', { name: 'Activer les notifications' }).click();
   await expect(page.getByText(/^Alerte réglée/)).toBeVisible();
@@ -66,12 +67,12 @@ test('check 8: a third bell opens the Paywall, and a purchase sets it', async ({
 }) => {
   const [first, second, third] = await listLaterDepartures(api, 'lyon', 'lyon-bellecour');
   const path = `/departures/${third.departureKey}`;
-  const rider = await openRider({ email: createEmail(), position: BELLECOUR, path });
+  const rider = await openRider({ email: createEmail(), position: NORTH_OF_BELLECOUR, path });
   const { page } = rider;
   await grantNotifications(page);
   await createAlert(rider.api, first);
   await createAlert(rider.api, second);
-  await expect(page.getByText(/min à pied/)).toBeVisible();
+  await expect(page.getByText(/min à pied/).first()).toBeVisible();
 
   await page.getByRole('button', { name: BELL_NAME }).click();
 
