@@ -37,7 +37,11 @@ test('check 7: a delay of 5 min moves the alert and its notification 5 min later
   openRider,
 }) => {
   const [{ departureKey }] = await listLaterDepartures(api, 'lyon', 'lyon-bellecour');
-  const rider = await openRider({ email: createEmail(), position: NORTH_OF_BELLECOUR, path: '/alerts' });
+  const rider = await openRider({
+    email: createEmail(),
+    position: NORTH_OF_BELLECOUR,
+    path: '/alerts',
+  });
   const { page } = rider;
   await page.clock.install();
   await rider.goto(`/departures/${departureKey}`);

@@ -50,6 +50,7 @@ export function SimilarReportOffer({ report, onThanked }: SimilarReportOfferProp
         size="small"
         isLoading={thank.isPending}
         onPress={() => requireSignIn(sendThank)}
+        style={styles.button}
       />
     </View>
   );
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.sunken,
   },
+  button: { flexGrow: 1 },
   texts: { flexGrow: 1, flexBasis: 120, gap: spacing.xxs },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -75,7 +75,7 @@ export function PlanComparison(): ReactElement {
               </Text>
             }
             premium={
-              <Text variant="headline" color="gold" align="center">
+              <Text variant="label" color="gold" align="center">
                 {values.premium}
               </Text>
             }
