@@ -1,4 +1,4 @@
-export const FREE_MASCOT_IDS = ['pigeon', 'cat', 'sparrow', 'hedgehog'] as const;
+const FREE_MASCOT_IDS = ['pigeon', 'cat', 'sparrow', 'hedgehog'] as const;
 export const PREMIUM_MASCOT_IDS = ['fox', 'owl', 'squirrel', 'duck'] as const;
 export const MASCOT_IDS = [...FREE_MASCOT_IDS, ...PREMIUM_MASCOT_IDS] as const;
 
