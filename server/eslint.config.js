@@ -6,7 +6,14 @@ export default defineConfig(
   { ignores: ['dist'] },
   js.configs.recommended,
   tseslint.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error', 'max-depth': ['error', 4] } },
+  {
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'max-depth': ['error', 4],
+    },
+  },
   {
     files: ['{src,dev,bench,scripts}/**/*.ts'],
     extends: [tseslint.configs.recommendedTypeChecked],

@@ -44,6 +44,8 @@ export function listSampleStations(network: SampleNetwork): SampleStation[] {
 export function getSampleStation(network: SampleNetwork, call: SampleCall): SampleStation {
   const name = typeof call === 'string' ? call : call[0];
   const station = listSampleStations(network).find((candidate) => candidate.name === name);
-  if (!station) throw new Error(`station "${name}" has no position in network ${network.id}`);
+  if (!station) {
+    throw new Error(`station "${name}" has no position in network ${network.id}`);
+  }
   return station;
 }

@@ -31,7 +31,9 @@ export async function seedSampleNetworks({ db, timetables }: CoreContext): Promi
     const zip = buildSampleGtfs(network);
     const addressCsv = buildAddressCsv(network);
     const digest = computeSha256(Buffer.concat([zip, addressCsv]));
-    if (importedDigests.has(digest)) return;
+    if (importedDigests.has(digest)) {
+      return;
+    }
 
     await importGtfs(db, { networkId, zips: [zip], isDemo: true });
     await importAddresses(db, { networkId, sources: [addressCsv], isDemo: true });
@@ -41,7 +43,9 @@ export async function seedSampleNetworks({ db, timetables }: CoreContext): Promi
       .onDuplicateKeyUpdate({ set: { digest } });
   }
 
-  for (const network of SAMPLE_NETWORKS) await seedNetwork(network);
+  for (const network of SAMPLE_NETWORKS) {
+    await seedNetwork(network);
+  }
   await timetables.refresh();
 }
 

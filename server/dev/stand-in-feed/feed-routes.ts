@@ -35,7 +35,9 @@ async function changeDeparture(
 ): Promise<object | undefined> {
   const timetable = context.timetables.get(networkId);
   const firstCall = findCallByKey(timetable, context.realtime.get(timetable), departureKey);
-  if (!firstCall) throw new ApiError('NOT_FOUND', `no departure has the key ${departureKey}`);
+  if (!firstCall) {
+    throw new ApiError('NOT_FOUND', `no departure has the key ${departureKey}`);
+  }
 
   const addedDelayMs = Math.round(delayMin * millisecondsInMinute);
   const records = listBoardableCalls(firstCall).map((call) => {

@@ -45,8 +45,12 @@ export class StandInFeed implements TransitFeed {
       trafficMessages ?? inventTrafficMessages(timetable, now);
 
     const sources: FeedSource[] = [];
-    if (isDemo || departures.length > 0) sources.push(createSource('departures', listDepartures));
-    if (isDemo || trafficMessages) sources.push(createSource('traffic-messages', listMessages));
+    if (isDemo || departures.length > 0) {
+      sources.push(createSource('departures', listDepartures));
+    }
+    if (isDemo || trafficMessages) {
+      sources.push(createSource('traffic-messages', listMessages));
+    }
     return sources;
   }
 }

@@ -39,7 +39,9 @@ export async function readCsvStream(
   onRow: (getField: GetField) => void,
 ): Promise<void> {
   const { isValidUtf8 } = await parseCsvStream(bytes, format, onBytesRead, readFieldsByName(onRow));
-  if (!isValidUtf8) throw new Error('the text is not valid utf-8');
+  if (!isValidUtf8) {
+    throw new Error('the text is not valid utf-8');
+  }
 }
 
 /** Streams the rows of UTF-8 CSV bytes. The first row that is not blank is the header. */
@@ -67,15 +69,22 @@ export async function parseCsvStream(
   }
 
   function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
-    if (data.length > 0) readBytesAtLastRow = readBytes;
+    if (data.length > 0) {
+      readBytesAtLastRow = readBytes;
+    }
     // The parser rescans an unfinished row with every chunk, which is quadratic without this limit.
     if (readBytes - readBytesAtLastRow > MAX_ROW_BYTES) {
       throw new Error(`a row exceeds ${MAX_ROW_BYTES} bytes; a closing quote may be missing`);
     }
     for (const row of data) {
-      if (row.every(isBlank)) continue;
-      if (handleRow) handleRow(row);
-      else handleRow = createRowHandler(indexColumns(row, format));
+      if (row.every(isBlank)) {
+        continue;
+      }
+      if (handleRow) {
+        handleRow(row);
+      } else {
+        handleRow = createRowHandler(indexColumns(row, format));
+      }
     }
     if (errors.some((error) => error.code === 'MissingQuotes')) {
       throw new Error('a quoted field has no closing quote');

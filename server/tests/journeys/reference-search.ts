@@ -26,8 +26,12 @@ export function computeAccessMin(point: Point, stop: Point) {
 
 export function computeTransferMin(network: ReferenceNetwork, from: number, to: number) {
   const feedTransfer = network.feedTransfers.find((row) => row.from === from && row.to === to);
-  if (feedTransfer) return Math.max(feedTransfer.durationMin, 1);
-  if (from === to) return 1;
+  if (feedTransfer) {
+    return Math.max(feedTransfer.durationMin, 1);
+  }
+  if (from === to) {
+    return 1;
+  }
   const distanceM = computeDistanceM(network.stops[from], network.stops[to]);
   return distanceM <= 300 ? Math.max(computeWalkMin(distanceM), 2) : Infinity;
 }

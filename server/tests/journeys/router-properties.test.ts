@@ -39,11 +39,16 @@ function findExpectedArrivalMin(scenario: Scenario) {
 function findExpectedDepartureMin(scenario: Scenario) {
   let low = scenario.timeMin - HORIZON_MIN;
   let high = scenario.timeMin;
-  if (findArrivalMin(scenario, low) > scenario.timeMin) return undefined;
+  if (findArrivalMin(scenario, low) > scenario.timeMin) {
+    return undefined;
+  }
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (findArrivalMin(scenario, middle) <= scenario.timeMin) low = middle;
-    else high = middle - 1;
+    if (findArrivalMin(scenario, middle) <= scenario.timeMin) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
   }
   return low;
 }

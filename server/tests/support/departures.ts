@@ -19,7 +19,9 @@ export function formatTime(instant: string) {
 /** "A 08:05", "A 08:05 at 08:07" when the expected time differs, or "A 08:05 cancelled". */
 export function formatDeparture({ line, scheduledAt, expectedAt, cancelled }: Departure) {
   const text = `${line.shortName} ${formatTime(scheduledAt)}`;
-  if (cancelled) return `${text} cancelled`;
+  if (cancelled) {
+    return `${text} cancelled`;
+  }
   return expectedAt === scheduledAt ? text : `${text} at ${formatTime(expectedAt)}`;
 }
 

@@ -56,7 +56,9 @@ function parseCalls(tripId: string, calls: string) {
   const addSeconds = (time: string) => (time.split(':').length === 2 ? `${time}:00` : time);
   return calls.split(', ').map((call, position) => {
     const match = CALL_PATTERN.exec(call);
-    if (!match) throw new Error(`call is "${call}"; expected "<stop> <HH:MM>"`);
+    if (!match) {
+      throw new Error(`call is "${call}"; expected "<stop> <HH:MM>"`);
+    }
     const [, stopId, arrival, departure = arrival, restriction] = match;
     return {
       trip_id: tripId,

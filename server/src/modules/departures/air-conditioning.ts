@@ -38,7 +38,9 @@ export async function setAirConditioning(
   await timetables.refresh();
   const timetable = timetables.findByEntityId(lineId);
   const line = timetable && findLine(timetable, lineId);
-  if (!line) throw new OperatorError(`No line has the id ${lineId}. GET /lines lists the ids.`);
+  if (!line) {
+    throw new OperatorError(`No line has the id ${lineId}. GET /lines lists the ids.`);
+  }
 
   if (isAirConditioned === null) {
     await db.delete(lineAirConditioning).where(eq(lineAirConditioning.lineId, line.id));

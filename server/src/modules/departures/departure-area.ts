@@ -49,8 +49,9 @@ function keepFirstStations<Item>(
   const stationIndexesByGroup = new Map<unknown, number>();
   return items.filter((item) => {
     const groupKey = getGroupKey(item);
-    if (!stationIndexesByGroup.has(groupKey))
+    if (!stationIndexesByGroup.has(groupKey)) {
       stationIndexesByGroup.set(groupKey, getStationIndex(item));
+    }
     return stationIndexesByGroup.get(groupKey) === getStationIndex(item);
   });
 }
@@ -121,7 +122,9 @@ export function findFirstAreaCall(
   for (let spanMs = millisecondsInHour; spanMs < 2 * MAX_LOOKAHEAD_MS; spanMs *= 2) {
     const toMs = fromMs + Math.min(spanMs, MAX_LOOKAHEAD_MS);
     const call = listAreaCalls(snapshot, area, { fromMs, toMs }).find(isAccepted);
-    if (call) return call;
+    if (call) {
+      return call;
+    }
   }
   return undefined;
 }

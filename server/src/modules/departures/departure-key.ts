@@ -70,7 +70,9 @@ export function findCallByKey(
   const [stopId, lineId, time, digest, ordinal] = departureKey.split(SEPARATOR);
   const stationIndex = timetable.stationIndexById.get(stopId);
   const lineIndex = timetable.lineIndexById.get(lineId);
-  if (stationIndex === undefined || lineIndex === undefined) return undefined;
+  if (stationIndex === undefined || lineIndex === undefined) {
+    return undefined;
+  }
   const station = timetable.stations[stationIndex];
 
   if (time === ADDED_TRIP_MARKER) {
@@ -81,7 +83,9 @@ export function findCallByKey(
   const call = listSimultaneousCalls(timetable, station, lineIndex, Number(time) * 1000)
     .filter(({ trip }) => computeDigest(trip.pattern.direction) === digest)
     .find((_, index) => String(index) === ordinal);
-  if (!call) return undefined;
+  if (!call) {
+    return undefined;
+  }
   const { tripIndex, serviceDay } = call.trip;
   return { ...call, trip: getDatedTrip(timetable, realtime, tripIndex, serviceDay) };
 }

@@ -38,7 +38,9 @@ function getArea(
   if (stopId !== undefined) {
     return getStationArea(snapshot, resolveStation(snapshot.timetable, stopId));
   }
-  if (origin) return getNearbyArea(snapshot, origin);
+  if (origin) {
+    return getNearbyArea(snapshot, origin);
+  }
   throw new ApiError('INVALID_REQUEST', 'query: expected stopId, or lat and lng');
 }
 
@@ -81,7 +83,9 @@ function findPage(
         nextCursor: createCursor(calls, endIndex),
       };
     }
-    if (spanMs >= LIST_SPAN_MS) return { calls: calls.slice(startIndex) };
+    if (spanMs >= LIST_SPAN_MS) {
+      return { calls: calls.slice(startIndex) };
+    }
   }
 }
 

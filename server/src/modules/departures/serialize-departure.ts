@@ -56,7 +56,9 @@ export function isCatchable(
 
 function getLiveUntil(call: Call): string | null {
   const { state } = call.trip;
-  if (!state || !(state.hasPrediction[call.position] || isCallSkipped(call))) return null;
+  if (!state || !(state.hasPrediction[call.position] || isCallSkipped(call))) {
+    return null;
+  }
   return formatInstant(state.updatedAt.getTime() + MAX_LIVE_AGE_MS);
 }
 

@@ -57,14 +57,18 @@ export function assembleTimetable(
     }
   });
   for (const namesakes of groupBy(data.lines, getLineNameKey).values()) {
-    for (const line of namesakes) line.hasNamesake = namesakes.length > 1;
+    for (const line of namesakes) {
+      line.hasNamesake = namesakes.length > 1;
+    }
   }
   return data;
 }
 
 function getPlatformIndex({ platformIndexesByStop }: StationTables, stop: FeedStop): number {
   const platformIndexes = platformIndexesByStop.get(stop);
-  if (!platformIndexes) throw new Error(`stop_id ${stop.gtfsId} has calls and no platform`);
+  if (!platformIndexes) {
+    throw new Error(`stop_id ${stop.gtfsId} has calls and no platform`);
+  }
   return platformIndexes[0];
 }
 

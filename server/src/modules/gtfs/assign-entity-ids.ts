@@ -60,19 +60,25 @@ function inheritIds<Entity extends Station | Line>(
   entities: Entity[],
   matches: EditionMatch<Entity>[],
 ): void {
-  for (const entity of entities) Object.assign(entity, { id: '', formerIds: [] });
+  for (const entity of entities) {
+    Object.assign(entity, { id: '', formerIds: [] });
+  }
   matches.sort((first, second) => first.rank - second.rank || first.cost - second.cost);
 
   const matchedEntities = new Set<Entity>();
   for (const { previous, current } of matches) {
-    if (current.id || matchedEntities.has(previous)) continue;
+    if (current.id || matchedEntities.has(previous)) {
+      continue;
+    }
     current.id = previous.id;
     current.formerIds.push(...previous.formerIds);
     matchedEntities.add(previous);
   }
   // What remains and has strong evidence was merged into an entity that took another id.
   for (const { previous, current, rank } of matches) {
-    if (matchedEntities.has(previous) || rank > MATCH_RANK.sameGtfsId) continue;
+    if (matchedEntities.has(previous) || rank > MATCH_RANK.sameGtfsId) {
+      continue;
+    }
     current.formerIds.push(previous.id, ...previous.formerIds);
     matchedEntities.add(previous);
   }

@@ -35,7 +35,9 @@ export function buildStations(feeds: Feed[]): StationTables {
     );
 
   const tables: StationTables = { stations: [], platforms: [], platformIndexesByStop: new Map() };
-  for (const cluster of clusters) appendStation(tables, cluster);
+  for (const cluster of clusters) {
+    appendStation(tables, cluster);
+  }
   return tables;
 }
 
@@ -47,7 +49,9 @@ function listStopGroups(feed: Feed, servedStops: Set<FeedStop>): StopGroup[] {
 
 /** Compares two groups of the same name. A zip that declares two parent stations means two. */
 function isSameStation(first: StopGroup, second: StopGroup): boolean {
-  if (first.feed === second.feed && first.root.isStation && second.root.isStation) return false;
+  if (first.feed === second.feed && first.root.isStation && second.root.isStation) {
+    return false;
+  }
   return computeDistanceM(first.root, second.root) <= MAX_NAMESAKE_DISTANCE_M;
 }
 
@@ -56,7 +60,9 @@ function appendStation(tables: StationTables, cluster: StopGroup[]): void {
   const platformIndexes: number[] = [];
   const roots = cluster.map((group) => group.root);
   const parents = roots.filter((root) => root.isStation);
-  for (const parent of parents) tables.platformIndexesByStop.set(parent, platformIndexes);
+  for (const parent of parents) {
+    tables.platformIndexesByStop.set(parent, platformIndexes);
+  }
 
   for (const stop of cluster.flatMap((group) => group.platforms)) {
     const { gtfsId, lat, lng, code } = stop;

@@ -35,13 +35,17 @@ async function readFeeds(
   const archives: GtfsArchive[] = [];
   try {
     // All zips are opened first, so that a bad last zip is refused before the long reads.
-    for (const zip of new Set(zips)) archives.push(await openGtfsArchive(zip));
+    for (const zip of new Set(zips)) {
+      archives.push(await openGtfsArchive(zip));
+    }
     const feeds: Feed[] = [];
     for (const archive of archives) {
       feeds.push(await readFeed({ archive, network: NETWORKS[networkId], summary, onProgress }));
     }
     return feeds;
   } finally {
-    for (const archive of archives) archive.close();
+    for (const archive of archives) {
+      archive.close();
+    }
   }
 }

@@ -11,7 +11,9 @@ export function clusterItems<Item>(
     // The loop also visits the members that it appends.
     for (const member of cluster) {
       for (const candidate of remainingItems) {
-        if (!isLinked(member, candidate)) continue;
+        if (!isLinked(member, candidate)) {
+          continue;
+        }
         cluster.push(candidate);
         remainingItems.delete(candidate);
       }

@@ -33,7 +33,9 @@ export async function openGtfsArchive(source: ZipSource): Promise<GtfsArchive> {
       getFileSize: (fileName) => entries.get(fileName)?.uncompressedSize,
       readFile: (fileName) => {
         const entry = entries.get(fileName);
-        if (!entry) throw new GtfsError(`${name} has no ${fileName}`);
+        if (!entry) {
+          throw new GtfsError(`${name} has no ${fileName}`);
+        }
         return readEntry(zipFile, entry);
       },
       close: () => zipFile.close(),
@@ -67,7 +69,9 @@ async function listEntries(zipFile: ZipFile, name: string): Promise<Entry[]> {
   }
   const entries: Entry[] = [];
   try {
-    for await (const entry of zipFile.eachEntry()) entries.push(entry);
+    for await (const entry of zipFile.eachEntry()) {
+      entries.push(entry);
+    }
   } catch (error) {
     throw createZipError(name, error);
   }
@@ -95,7 +99,9 @@ async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer
     checksum = crc32(chunk, checksum);
     yield chunk;
   }
-  if (checksum !== entry.crc32) throw new Error('the CRC-32 does not match; the zip is corrupt');
+  if (checksum !== entry.crc32) {
+    throw new Error('the CRC-32 does not match; the zip is corrupt');
+  }
 }
 
 /** Indexes by base name the entries beside `stops.txt`, which may lie inside a directory. */

@@ -26,7 +26,9 @@ function createProgressPrinter(): (progress: ImportProgress) => void {
   let printedBytes = 0;
   return ({ zipName, fileName, readBytes, totalBytes }) => {
     const isComplete = readBytes === totalBytes;
-    if (!isComplete && readBytes - printedBytes < PROGRESS_STEP_BYTES) return;
+    if (!isComplete && readBytes - printedBytes < PROGRESS_STEP_BYTES) {
+      return;
+    }
     printedBytes = isComplete ? 0 : readBytes;
     console.error(`${zipName}: ${fileName} ${Math.floor((100 * readBytes) / totalBytes)}%`);
   };

@@ -26,8 +26,12 @@ export async function importGtfs(
     // The ids depend on the previous edition, so it is read under the lock.
     await lockTimetable(tx, data.networkId);
     const previous = (await loadTimetable(tx, data.networkId))?.data;
-    if (previous && !previous.isDemo && data.isDemo) return false;
-    if (previous) assignEntityIds(data, previous);
+    if (previous && !previous.isDemo && data.isDemo) {
+      return false;
+    }
+    if (previous) {
+      assignEntityIds(data, previous);
+    }
     await saveTimetable(tx, data, now);
     return true;
   });

@@ -7,8 +7,12 @@ export const BLANK_TIME = -1;
 export function interpolateTimes(calls: FeedCall[]): void {
   let timedPosition = 0;
   calls.forEach((call, position) => {
-    if (call.arrivalSec === BLANK_TIME) return;
-    if (position - timedPosition > 1) interpolateSpan(calls.slice(timedPosition, position + 1));
+    if (call.arrivalSec === BLANK_TIME) {
+      return;
+    }
+    if (position - timedPosition > 1) {
+      interpolateSpan(calls.slice(timedPosition, position + 1));
+    }
     timedPosition = position;
   });
 }

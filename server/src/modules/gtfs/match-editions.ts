@@ -64,11 +64,19 @@ function rankStationMatch(
   current: StationTraits,
   distanceM: number,
 ): number | undefined {
-  if (previous.slug === current.slug) return MATCH_RANK.sameName;
+  if (previous.slug === current.slug) {
+    return MATCH_RANK.sameName;
+  }
   // An edition that renumbers its stops can give an old id to a neighbouring station.
-  if (distanceM > MAX_REWORDED_STATION_SHIFT_M) return undefined;
-  if (countShared(previous.gtfsIds, current.gtfsIds) > 0) return MATCH_RANK.sameGtfsId;
-  if (computeOverlap(previous.words, current.words) > 0.5) return MATCH_RANK.similarName;
+  if (distanceM > MAX_REWORDED_STATION_SHIFT_M) {
+    return undefined;
+  }
+  if (countShared(previous.gtfsIds, current.gtfsIds) > 0) {
+    return MATCH_RANK.sameGtfsId;
+  }
+  if (computeOverlap(previous.words, current.words) > 0.5) {
+    return MATCH_RANK.similarName;
+  }
   return distanceM <= MAX_RENAMED_STATION_SHIFT_M ? MATCH_RANK.samePosition : undefined;
 }
 
@@ -90,12 +98,16 @@ export function listLineMatches(
     return (currentLinesByMode.get(previous.mode) ?? []).flatMap((current) => {
       const hasSameName = nameKeys.get(current) === previousNameKey;
       const hasSameGtfsId = previous.gtfsRouteIds.some((id) => current.gtfsRouteIds.includes(id));
-      if (!hasSameName && !hasSameGtfsId) return [];
+      if (!hasSameName && !hasSameGtfsId) {
+        return [];
+      }
 
       const currentStopIds = listStopIds(currentData, current);
       const isUnambiguous = hasSameGtfsId || (!previous.hasNamesake && !current.hasNamesake);
       const isOverlapping = computeOverlap(previousStopIds, currentStopIds) > 0.5;
-      if (!isOverlapping && !(hasSameName && isUnambiguous)) return [];
+      if (!isOverlapping && !(hasSameName && isUnambiguous)) {
+        return [];
+      }
       const sharedCount = countShared(previousStopIds, currentStopIds);
       const cost = previousStopIds.size + currentStopIds.size - 2 * sharedCount;
       const rank = hasSameName ? MATCH_RANK.sameName : MATCH_RANK.sameGtfsId;

@@ -3,7 +3,9 @@ const ZERO_CHAR_CODE = 48;
 
 /** Parses `H:MM:SS` to seconds. Returns NaN if `text` is not a time. */
 export function parseTimeSec(text: string): number {
-  if (!TIME_PATTERN.test(text)) return NaN;
+  if (!TIME_PATTERN.test(text)) {
+    return NaN;
+  }
   // Capture groups would allocate four objects for each of a large feed's 15 million times.
   const time = text.padStart(8, '0');
   return readTwoDigits(time, 0) * 3600 + readTwoDigits(time, 3) * 60 + readTwoDigits(time, 6);

@@ -17,7 +17,9 @@ export class PatternCollector {
 
   addTrip(trip: FeedTrip, calls: FeedCall[], frequencies: Frequency[] | undefined): void {
     const tripCount = frequencies?.reduce((sum, frequency) => sum + countTrips(frequency), 0) ?? 1;
-    if (tripCount === 0) return;
+    if (tripCount === 0) {
+      return;
+    }
     this.tripCount += tripCount;
     if (this.tripCount > MAX_TRIP_COUNT) {
       throw new GtfsError(`The feed has over ${MAX_TRIP_COUNT} trips, frequencies included`);

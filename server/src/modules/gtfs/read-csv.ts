@@ -40,7 +40,9 @@ export async function readCsvRows(
   createRowHandler: RowHandlerFactory,
 ): Promise<void> {
   const totalBytes = archive.getFileSize(fileName);
-  if (!totalBytes) return;
+  if (!totalBytes) {
+    return;
+  }
   const location = `${fileName} in ${archive.name}`;
   try {
     const { isValidUtf8 } = await parseCsvStream(
@@ -49,7 +51,9 @@ export async function readCsvRows(
       (readBytes) => onProgress?.({ zipName: archive.name, fileName, readBytes, totalBytes }),
       createRowHandler,
     );
-    if (!isValidUtf8) summary.warnings.push(`${location} is not valid UTF-8; accents may be lost`);
+    if (!isValidUtf8) {
+      summary.warnings.push(`${location} is not valid UTF-8; accents may be lost`);
+    }
   } catch (error) {
     const reason = getErrorMessage(error);
     throw new GtfsError(`Cannot read ${location}: ${reason}`, { cause: error });

@@ -61,7 +61,9 @@ async function readTransfers(source: FeedSource, stops: FeedStops): Promise<Feed
     }
     const from = stops.byId.get(get('from_stop_id'));
     const to = stops.byId.get(get('to_stop_id'));
-    if (!from || !to) return countSkipped(source.summary, 'transferWithUnknownStop');
+    if (!from || !to) {
+      return countSkipped(source.summary, 'transferWithUnknownStop');
+    }
     const durationSec = getTransferDurationSec(
       Number(get('transfer_type')),
       parseNumber(get('min_transfer_time')),
@@ -72,7 +74,9 @@ async function readTransfers(source: FeedSource, stops: FeedStops): Promise<Feed
 }
 
 function getTransferDurationSec(transferType: number, minTransferSec: number): number {
-  if (transferType === TRANSFER_TYPE_FORBIDDEN) return TRANSFER_FORBIDDEN;
+  if (transferType === TRANSFER_TYPE_FORBIDDEN) {
+    return TRANSFER_FORBIDDEN;
+  }
   const isSpecified = minTransferSec >= 0 && minTransferSec <= MAX_TRANSFER_SEC;
   return isSpecified ? Math.ceil(minTransferSec) : TRANSFER_DURATION_UNSPECIFIED;
 }
@@ -80,22 +84,30 @@ function getTransferDurationSec(transferType: number, minTransferSec: number): n
 /** Keeps only the shapes that the map draws: those of rail and tram patterns. */
 async function readShapes(source: FeedSource, patterns: FeedPattern[]): Promise<Feed['shapes']> {
   const drawnPatterns = patterns.filter(({ route, shapeId }) => route.mode !== 'bus' && shapeId);
-  if (drawnPatterns.length === 0) return new Map();
+  if (drawnPatterns.length === 0) {
+    return new Map();
+  }
 
   const shapeIds = new Set(drawnPatterns.map((pattern) => pattern.shapeId));
   const pointsByShapeId = new Map<string, { lat: number; lng: number; sequence: number }[]>();
   const columns = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
   await readCsv(source, 'shapes.txt', columns, (get) => {
-    if (!shapeIds.has(get('shape_id'))) return;
+    if (!shapeIds.has(get('shape_id'))) {
+      return;
+    }
     const position = parsePosition(get('shape_pt_lat'), get('shape_pt_lon'));
     const sequence = Number(get('shape_pt_sequence'));
-    if (position) appendToGroup(pointsByShapeId, get('shape_id'), { ...position, sequence });
+    if (position) {
+      appendToGroup(pointsByShapeId, get('shape_id'), { ...position, sequence });
+    }
   });
 
   const shapes: Feed['shapes'] = new Map();
   for (const pattern of drawnPatterns) {
     const points = pointsByShapeId.get(pattern.shapeId) ?? [];
-    if (points.length < 2) continue;
+    if (points.length < 2) {
+      continue;
+    }
     points.sort((first, second) => first.sequence - second.sequence);
     shapes.set(
       pattern,

@@ -20,7 +20,9 @@ export async function readRoutes(source: FeedSource): Promise<Map<string, FeedRo
     const shortName = cleanName(get('route_short_name')) || longName || gtfsId;
     const routeType = parseNumber(get('route_type'));
     const knownMode = findRouteMode(source.network, { routeType, agencyName, shortName });
-    if (!knownMode) unknownRouteTypes.add(get('route_type'));
+    if (!knownMode) {
+      unknownRouteTypes.add(get('route_type'));
+    }
     const mode = knownMode ?? 'bus';
     const colors = getBadgeColors(mode, get('route_color'), get('route_text_color'));
     routes.set(gtfsId, { gtfsId, agencyName, shortName, longName, mode, ...colors });
@@ -46,6 +48,8 @@ async function readAgencyNames(source: FeedSource): Promise<Map<string, string>>
     warnings.push(`agency.txt is missing or empty in ${source.archive.name}; ${assumption}`);
   }
   timeZones.delete(PARIS_TIME_ZONE);
-  for (const timeZone of timeZones) warnings.push(`agency_timezone is ${timeZone}; ${assumption}`);
+  for (const timeZone of timeZones) {
+    warnings.push(`agency_timezone is ${timeZone}; ${assumption}`);
+  }
   return agencyNames;
 }

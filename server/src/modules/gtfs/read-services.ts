@@ -52,7 +52,9 @@ function deduplicateRunningServices(services: Map<string, Service>): Map<string,
   const servicesByKey = new Map<string, Service>();
   const runningServices = new Map<string, Service>();
   for (const [serviceId, service] of services) {
-    if (listBoundaryDays(service).length === 0) continue;
+    if (listBoundaryDays(service).length === 0) {
+      continue;
+    }
     const key = JSON.stringify(service);
     const sharedService = servicesByKey.get(key) ?? service;
     servicesByKey.set(key, sharedService);
@@ -63,9 +65,15 @@ function deduplicateRunningServices(services: Map<string, Service>): Map<string,
 
 /** Returns days on which `service` runs, among them its first and last; none if it never runs. */
 export function listBoundaryDays(service: Service): number[] {
-  if (service.weekdayMask === 0) return service.addedDays;
+  if (service.weekdayMask === 0) {
+    return service.addedDays;
+  }
   let { startDay, endDay } = service;
-  while (startDay <= endDay && !isServiceActive(service, startDay)) startDay++;
-  while (endDay >= startDay && !isServiceActive(service, endDay)) endDay--;
+  while (startDay <= endDay && !isServiceActive(service, startDay)) {
+    startDay++;
+  }
+  while (endDay >= startDay && !isServiceActive(service, endDay)) {
+    endDay--;
+  }
   return startDay <= endDay ? [startDay, endDay, ...service.addedDays] : service.addedDays;
 }

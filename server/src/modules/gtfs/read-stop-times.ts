@@ -34,17 +34,26 @@ export async function readStopTimes(
         tripId = row[tripColumn];
         trip = trips.get(readField(row, tripColumn));
       }
-      if (trip === undefined) countSkipped(source.summary, 'stopTimeWithUnknownTrip');
-      if (!trip) return;
+      if (trip === undefined) {
+        countSkipped(source.summary, 'stopTimeWithUnknownTrip');
+      }
+      if (!trip) {
+        return;
+      }
       trip.lastRowIndex = buffer.appendRow(trip.lastRowIndex, parseRow(row));
     };
   });
 
   for (const trip of trips.values()) {
-    if (!trip) continue;
+    if (!trip) {
+      continue;
+    }
     const calls = buildCalls(buffer.readRows(trip.lastRowIndex), stops.list);
-    if (typeof calls === 'string') countSkipped(source.summary, calls);
-    else onTrip(trip, calls);
+    if (typeof calls === 'string') {
+      countSkipped(source.summary, calls);
+    } else {
+      onTrip(trip, calls);
+    }
   }
   buffer.clear();
 }
@@ -70,21 +79,35 @@ function createRowParser(
     const isSequenceValid = Number.isInteger(stopSequence) && stopSequence <= MAX_STOP_SEQUENCE;
 
     let flags = 0;
-    if (Number(readField(row, pickupColumn)) === NOT_AVAILABLE) flags |= NO_PICKUP;
-    if (Number(readField(row, dropOffColumn)) === NOT_AVAILABLE) flags |= NO_DROP_OFF;
-    if (!stop) flags |= UNKNOWN_STOP;
-    if (!isSequenceValid || Number.isNaN(arrivalSec + departureSec)) flags |= MALFORMED;
+    if (Number(readField(row, pickupColumn)) === NOT_AVAILABLE) {
+      flags |= NO_PICKUP;
+    }
+    if (Number(readField(row, dropOffColumn)) === NOT_AVAILABLE) {
+      flags |= NO_DROP_OFF;
+    }
+    if (!stop) {
+      flags |= UNKNOWN_STOP;
+    }
+    if (!isSequenceValid || Number.isNaN(arrivalSec + departureSec)) {
+      flags |= MALFORMED;
+    }
     return { stopIndex: stop?.index ?? 0, stopSequence, arrivalSec, departureSec, flags };
   };
 }
 
 function buildCalls(unsortedRows: StopTimeRow[], stops: FeedStop[]): FeedCall[] | SkipReason {
-  if (unsortedRows.some((row) => row.flags & MALFORMED)) return 'tripWithInvalidTimes';
-  if (unsortedRows.some((row) => row.flags & UNKNOWN_STOP)) return 'tripWithUnknownStop';
+  if (unsortedRows.some((row) => row.flags & MALFORMED)) {
+    return 'tripWithInvalidTimes';
+  }
+  if (unsortedRows.some((row) => row.flags & UNKNOWN_STOP)) {
+    return 'tripWithUnknownStop';
+  }
   const rows = unsortedRows
     .sort((first, second) => first.stopSequence - second.stopSequence)
     .filter((row, index, sortedRows) => index === 0 || !isRepeat(row, sortedRows[index - 1]));
-  if (rows.length < 2) return 'tripWithTooFewStops';
+  if (rows.length < 2) {
+    return 'tripWithTooFewStops';
+  }
 
   const calls = rows.map((row, position) => ({
     stop: stops[row.stopIndex],
@@ -95,7 +118,9 @@ function buildCalls(unsortedRows: StopTimeRow[], stops: FeedStop[]): FeedCall[] 
     canAlight: position > 0 && !(row.flags & NO_DROP_OFF),
   }));
   const endCalls = [calls[0], calls[calls.length - 1]];
-  if (endCalls.some((call) => call.arrivalSec === BLANK_TIME)) return 'tripWithInvalidTimes';
+  if (endCalls.some((call) => call.arrivalSec === BLANK_TIME)) {
+    return 'tripWithInvalidTimes';
+  }
   interpolateTimes(calls);
   return hasBackwardsTimes(calls) ? 'tripWithBackwardsTimes' : calls;
 }
@@ -107,7 +132,9 @@ function isRepeat(row: StopTimeRow, previousRow: StopTimeRow | undefined): boole
 function hasBackwardsTimes(calls: FeedCall[]): boolean {
   let previousDepartureSec = 0;
   for (const { arrivalSec, departureSec } of calls) {
-    if (arrivalSec < previousDepartureSec || departureSec < arrivalSec) return true;
+    if (arrivalSec < previousDepartureSec || departureSec < arrivalSec) {
+      return true;
+    }
     previousDepartureSec = departureSec;
   }
   return false;

@@ -15,9 +15,13 @@ export async function readStops(source: FeedSource): Promise<FeedStops> {
   await readCsv(source, 'stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], (get) => {
     const locationType = Number(get('location_type'));
     // Entrances, generic nodes and boarding areas are never called at.
-    if (locationType > LOCATION_TYPE_STATION) return;
+    if (locationType > LOCATION_TYPE_STATION) {
+      return;
+    }
     const position = parsePosition(get('stop_lat'), get('stop_lon'));
-    if (!position) return countSkipped(source.summary, 'stopWithoutPosition');
+    if (!position) {
+      return countSkipped(source.summary, 'stopWithoutPosition');
+    }
     const stop: FeedStop = {
       gtfsId: get('stop_id'),
       name: cleanName(get('stop_name') || get('stop_id')),
@@ -34,8 +38,12 @@ export async function readStops(source: FeedSource): Promise<FeedStops> {
   // Some feeds give a station the id of one of its platforms; stop times mean the platform.
   const stationsById = new Map<string, FeedStop>();
   for (const stop of stops.list) {
-    if (stop.isStation) stationsById.set(stop.gtfsId, stop);
-    if (!stop.isStation || !stops.byId.has(stop.gtfsId)) stops.byId.set(stop.gtfsId, stop);
+    if (stop.isStation) {
+      stationsById.set(stop.gtfsId, stop);
+    }
+    if (!stop.isStation || !stops.byId.has(stop.gtfsId)) {
+      stops.byId.set(stop.gtfsId, stop);
+    }
   }
   for (const [stop, parentId] of parentIds) {
     stop.parent = stop.isStation ? stop : stationsById.get(parentId);

@@ -22,7 +22,9 @@ export async function readTrips(
   const internString = createStringPool();
   await readCsv(source, 'trips.txt', ['route_id', 'service_id', 'trip_id'], (get) => {
     const gtfsId = copyString(get('trip_id'));
-    if (trips.has(gtfsId)) return countSkipped(source.summary, 'tripWithRepeatedId');
+    if (trips.has(gtfsId)) {
+      return countSkipped(source.summary, 'tripWithRepeatedId');
+    }
     const route = routes.get(get('route_id'));
     const service = services.get(get('service_id'));
     if (!route || !service) {

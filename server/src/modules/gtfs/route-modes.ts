@@ -32,11 +32,15 @@ export function findRouteMode(
       (agencyName?.test(route.agencyName) ?? true) &&
       (shortName?.test(route.shortName) ?? true),
   );
-  if (rule) return rule.mode;
+  if (rule) {
+    return rule.mode;
+  }
 
   const mode = ROUTE_TYPE_RANGES.find(
     ({ first, last }) => route.routeType >= first && route.routeType <= last,
   )?.mode;
-  if (mode === undefined || network.modes.includes(mode)) return mode;
+  if (mode === undefined || network.modes.includes(mode)) {
+    return mode;
+  }
   return network.modes.includes('tram') ? 'tram' : 'bus';
 }

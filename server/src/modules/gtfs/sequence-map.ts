@@ -9,7 +9,9 @@ export class SequenceMap<Value> {
   getOrCreate(key: number[], createValue: (storedKey: Int32Array) => Value): Value {
     const hash = key.reduce((partialHash, item) => Math.imul(partialHash ^ item, FNV_PRIME), 1);
     const entry = this.entriesByHash.get(hash)?.find((candidate) => areEqual(candidate.key, key));
-    if (entry) return entry.value;
+    if (entry) {
+      return entry.value;
+    }
     const storedKey = new Int32Array(key);
     const value = createValue(storedKey);
     appendToGroup(this.entriesByHash, hash, { key: storedKey, value });

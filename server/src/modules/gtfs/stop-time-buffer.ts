@@ -26,7 +26,9 @@ export class StopTimeBuffer {
   /** Links `row` after `previousRowIndex` and returns its index. */
   appendRow(previousRowIndex: number, row: StopTimeRow): number {
     const { fields, rowCount } = this;
-    if (rowCount >= MAX_ROW_COUNT) throw new Error(`the file has over ${MAX_ROW_COUNT} rows`);
+    if (rowCount >= MAX_ROW_COUNT) {
+      throw new Error(`the file has over ${MAX_ROW_COUNT} rows`);
+    }
     if (rowCount % GROWTH_ROW_COUNT === 0) {
       this.memory.resize((rowCount + GROWTH_ROW_COUNT) * ROW_BYTES);
     }

@@ -83,9 +83,13 @@ function listTransfers(
   for (let edge = feedTransfers.offsets[from]; edge < feedTransfers.offsets[from + 1]; edge++) {
     const to = feedTransfers.targets[edge];
     const feedSec = feedTransfers.weights[edge];
-    if (feedSec === TRANSFER_FORBIDDEN) durationsSec.delete(to);
-    else if (feedSec >= 0) durationsSec.set(to, applyTolerance(feedSec));
-    else durationsSec.set(to, estimateTransferSec(timetable, from, to));
+    if (feedSec === TRANSFER_FORBIDDEN) {
+      durationsSec.delete(to);
+    } else if (feedSec >= 0) {
+      durationsSec.set(to, applyTolerance(feedSec));
+    } else {
+      durationsSec.set(to, estimateTransferSec(timetable, from, to));
+    }
   }
   return durationsSec;
 }
@@ -95,7 +99,9 @@ function applyTolerance(feedSec: number): number {
 }
 
 function estimateTransferSec({ platforms }: Timetable, from: number, to: number): number {
-  if (from === to) return MIN_TRANSFER_SEC;
+  if (from === to) {
+    return MIN_TRANSFER_SEC;
+  }
   const walkMin = computeWalkMin(computeDistanceM(platforms[from], platforms[to]));
   return Math.max(walkMin * secondsInMinute, MIN_ESTIMATED_TRANSFER_SEC);
 }

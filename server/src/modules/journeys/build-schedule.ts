@@ -62,7 +62,9 @@ export async function buildSchedule(
     const runs = listTripRuns(timetable, pattern, days, profiles).filter(
       ({ startSec }) => startSec + pattern.maxDurationSec >= fromSec && startSec <= toSec,
     );
-    for (const routeRuns of splitIntoRoutes(pattern, runs, profiles)) table.add(pattern, routeRuns);
+    for (const routeRuns of splitIntoRoutes(pattern, runs, profiles)) {
+      table.add(pattern, routeRuns);
+    }
   });
   return table.toDatedSchedule(profiles);
 }
@@ -76,9 +78,13 @@ function listTripRuns(
   const runs: TripRun[] = [];
   for (const { serviceDay, startSec, serviceFlags, tripStates } of days) {
     for (let tripIndex = firstTripIndex; tripIndex < firstTripIndex + tripCount; tripIndex++) {
-      if (!serviceFlags[trips.serviceIndexes[tripIndex]]) continue;
+      if (!serviceFlags[trips.serviceIndexes[tripIndex]]) {
+        continue;
+      }
       const state = tripStates?.get(tripIndex);
-      if (state?.isCancelled) continue;
+      if (state?.isCancelled) {
+        continue;
+      }
       const scheduledProfile = trips.profileOffsets[tripIndex];
       runs.push({
         tripIndex,
@@ -102,8 +108,11 @@ function splitIntoRoutes(pattern: Pattern, runs: TripRun[], profiles: TripProfil
       const hasSameCalls = lastRun.isSkipped?.join() === run.isSkipped?.join();
       return hasSameCalls && isAlwaysBehind(run, lastRun, callCount, profiles);
     });
-    if (route) route.push(run);
-    else routes.push([run]);
+    if (route) {
+      route.push(run);
+    } else {
+      routes.push([run]);
+    }
   }
   return routes;
 }
@@ -115,12 +124,18 @@ function isAlwaysBehind(
   { arrivalOffsetsSec, departureOffsetsSec }: TripProfiles,
 ): boolean {
   const headwaySec = run.startSec - leadingRun.startSec;
-  if (run.profile === leadingRun.profile) return headwaySec >= 0;
+  if (run.profile === leadingRun.profile) {
+    return headwaySec >= 0;
+  }
   for (let position = 0; position < callCount; position++) {
     const call = run.profile + position;
     const leadingCall = leadingRun.profile + position;
-    if (arrivalOffsetsSec[leadingCall] - arrivalOffsetsSec[call] > headwaySec) return false;
-    if (departureOffsetsSec[leadingCall] - departureOffsetsSec[call] > headwaySec) return false;
+    if (arrivalOffsetsSec[leadingCall] - arrivalOffsetsSec[call] > headwaySec) {
+      return false;
+    }
+    if (departureOffsetsSec[leadingCall] - departureOffsetsSec[call] > headwaySec) {
+      return false;
+    }
   }
   return true;
 }

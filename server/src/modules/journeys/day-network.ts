@@ -49,13 +49,17 @@ export function getDayNetwork(
   networksByDay.delete(day);
   networksByDay.set(day, network);
   const [leastRecentDay] = networksByDay.keys();
-  if (networksByDay.size > MAX_CACHED_DAY_COUNT) networksByDay.delete(leastRecentDay);
+  if (networksByDay.size > MAX_CACHED_DAY_COUNT) {
+    networksByDay.delete(leastRecentDay);
+  }
   return network;
 }
 
 function getCacheEntry(timetable: Timetable, realtime: RealtimeState): CacheEntry {
   const previousEntry = cache.get(timetable);
-  if (previousEntry?.realtime === realtime) return previousEntry;
+  if (previousEntry?.realtime === realtime) {
+    return previousEntry;
+  }
   const entry = {
     footpaths: previousEntry?.footpaths ?? buildFootpaths(timetable),
     realtime,

@@ -19,7 +19,9 @@ export interface Endpoint extends Point {
 }
 
 export function resolveEndpoint(timetable: Timetable, location: string | Point): Endpoint {
-  if (typeof location !== 'string') return { ...location, station: undefined };
+  if (typeof location !== 'string') {
+    return { ...location, station: undefined };
+  }
   const station = resolveStation(timetable, location);
   return { lat: station.lat, lng: station.lng, station };
 }

@@ -23,14 +23,18 @@ export async function findDetour(
   let detour: Detour | undefined;
   for (let searchIndex = 0; searchIndex < MAX_SEARCH_COUNT; searchIndex++) {
     const lineIndexes = listDisruptedLineIndexes(network, detour?.journey ?? bestJourney, reports);
-    if (lineIndexes.length === 0) break;
+    if (lineIndexes.length === 0) {
+      break;
+    }
     const avoidedLineIndexes = new Set([...(detour?.avoidedLineIndexes ?? []), ...lineIndexes]);
     const journeys = await findJourneys(network, {
       ...routerQuery,
       excludedLineIndexes: new Set([...routerQuery.excludedLineIndexes, ...avoidedLineIndexes]),
       optionCount: 1,
     });
-    if (journeys.length === 0) break;
+    if (journeys.length === 0) {
+      break;
+    }
     detour = { journey: journeys[0], avoidedLineIndexes };
   }
   return detour;

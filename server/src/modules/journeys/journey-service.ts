@@ -27,14 +27,20 @@ export async function listOptions(
 ): Promise<JourneyResponse[]> {
   const { network, routerQuery } = search;
   const journeys = await findJourneys(network, routerQuery);
-  if (journeys.length === 0) return [];
+  if (journeys.length === 0) {
+    return [];
+  }
 
   const hasExclusions = routerQuery.excludedLineIndexes.size > 0;
   const baseline = hasExclusions ? await findBestOnAllLines(search) : journeys[0];
   const options = journeys.map((journey) => serializeJourney(search, journey));
-  if (hasExclusions) options[0].extraMin = countExtraMinutes(search, journeys[0], baseline);
+  if (hasExclusions) {
+    options[0].extraMin = countExtraMinutes(search, journeys[0], baseline);
+  }
   const detour = await findDetour(search, journeys[0], reports);
-  if (!detour) return options;
+  if (!detour) {
+    return options;
+  }
 
   const detourOption = {
     ...serializeJourney(search, detour.journey),

@@ -31,10 +31,14 @@ export class TripProfiles {
       const arrivalSec = arrivalOffsetsSec[call] + state.arrivalDelaysSec[position];
       const departureSec = departureOffsetsSec[call] + state.departureDelaysSec[position];
       // The times of a skipped call are no prediction, so they must not postpone later arrivals.
-      if (!isSkipped) latestSec = Math.max(latestSec, arrivalSec);
+      if (!isSkipped) {
+        latestSec = Math.max(latestSec, arrivalSec);
+      }
       arrivalOffsetsSec[profile + position] = latestSec;
       departureOffsetsSec[profile + position] = isSkipped ? latestSec : departureSec;
-      if (!isSkipped) latestSec = Math.max(latestSec, departureSec);
+      if (!isSkipped) {
+        latestSec = Math.max(latestSec, departureSec);
+      }
     });
     this.usedLength += state.isSkipped.length;
     return profile;

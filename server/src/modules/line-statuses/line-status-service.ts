@@ -27,11 +27,15 @@ function listLineStatuses(
   for (const activeReport of activeReports) {
     // A report may predate a feed edition that merged its lines.
     const lineIds = activeReport.report.lineIds.map((id) => findLine(timetable, id)?.id ?? id);
-    for (const lineId of new Set(lineIds)) appendToGroup(reportsByLineId, lineId, activeReport);
+    for (const lineId of new Set(lineIds)) {
+      appendToGroup(reportsByLineId, lineId, activeReport);
+    }
   }
   const severitiesByLineId = new Map<string, Severity[]>();
   for (const { lineIds, severity } of messages) {
-    for (const lineId of lineIds) appendToGroup(severitiesByLineId, lineId, severity);
+    for (const lineId of lineIds) {
+      appendToGroup(severitiesByLineId, lineId, severity);
+    }
   }
   return timetable.lines.map(({ id }) =>
     computeLineStatus(id, reportsByLineId.get(id) ?? [], severitiesByLineId.get(id) ?? []),
@@ -57,7 +61,9 @@ export async function getLineStatusesBody(
 
   const cache = getBodyCache(timetable);
   const cached = cache.get(disruptedOnly);
-  if (cached?.inputKey === inputKey) return cached.body;
+  if (cached?.inputKey === inputKey) {
+    return cached.body;
+  }
 
   const items = listLineStatuses(timetable, activeReports, messages).filter(
     ({ status }) => !disruptedOnly || status !== 'no_reports',

@@ -68,20 +68,28 @@ function mergeSequence(
   stations: Station[],
 ): number[] | undefined {
   const sharedIndexes = sequence.filter((stationIndex) => branch.includes(stationIndex));
-  if (sharedIndexes.length < 2) return undefined;
+  if (sharedIndexes.length < 2) {
+    return undefined;
+  }
   const firstShared = sharedIndexes[0];
   const lastShared = sharedIndexes[sharedIndexes.length - 1];
   const head = sequence.slice(0, sequence.indexOf(firstShared));
   const tail = sequence.slice(sequence.indexOf(lastShared) + 1);
-  if (head.length > 0 && firstShared !== branch[0]) return undefined;
-  if (tail.length > 0 && lastShared !== branch[branch.length - 1]) return undefined;
+  if (head.length > 0 && firstShared !== branch[0]) {
+    return undefined;
+  }
+  if (tail.length > 0 && lastShared !== branch[branch.length - 1]) {
+    return undefined;
+  }
 
   const merged = [...head, ...branch, ...tail];
   for (const [index, to] of sharedIndexes.slice(1).entries()) {
     const from = sharedIndexes[index];
     const addedIndexes = sequence.slice(sequence.indexOf(from) + 1, sequence.indexOf(to));
     const isDetour = merged.indexOf(to) - merged.indexOf(from) !== 1;
-    if (isDetour && addedIndexes.length > MAX_DETOUR_STATION_COUNT) return undefined;
+    if (isDetour && addedIndexes.length > MAX_DETOUR_STATION_COUNT) {
+      return undefined;
+    }
     insertBetween(merged, from, to, addedIndexes, stations);
   }
   return merged;

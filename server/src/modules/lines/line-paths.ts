@@ -17,9 +17,13 @@ export function buildLinePaths(
 
   line.patternIndexes.forEach((patternIndex, index) => {
     const shape = findShape(patternIndex);
-    if (!shape) return;
+    if (!shape) {
+      return;
+    }
     const newHops = listHops(sequences[index]).filter(([from, to]) => takeHop(neighbors, from, to));
-    if (newHops.length > 0) paths.push(shape);
+    if (newHops.length > 0) {
+      paths.push(shape);
+    }
   });
   for (const chain of takeChains(neighbors)) {
     const indexes = isTrainLine(line) ? insertPassedStations(timetable, trainTracks, chain) : chain;
@@ -34,7 +38,9 @@ export function buildLinePaths(
 function takeHop(neighbors: Neighbors, from: number, to: number): boolean {
   const fromNeighbors = neighbors.get(from) ?? [];
   const toNeighbors = neighbors.get(to) ?? [];
-  if (!fromNeighbors.includes(to)) return false;
+  if (!fromNeighbors.includes(to)) {
+    return false;
+  }
   fromNeighbors.splice(fromNeighbors.indexOf(to), 1);
   toNeighbors.splice(toNeighbors.indexOf(from), 1);
   return true;
@@ -49,7 +55,9 @@ function takeChains(neighbors: Neighbors): number[][] {
       const chain = [origin];
       for (const from of chain) {
         const to = neighbors.get(from)?.at(0);
-        if (to !== undefined && takeHop(neighbors, from, to)) chain.push(to);
+        if (to !== undefined && takeHop(neighbors, from, to)) {
+          chain.push(to);
+        }
       }
       chains.push(chain);
     }

@@ -47,7 +47,9 @@ lineRoutes.openapi(
     const { id } = c.req.valid('param');
     const timetable = c.var.context.timetables.findByEntityId(id);
     const detail = timetable && findLineDetail(timetable, id);
-    if (!detail) throw new ApiError('NOT_FOUND', `No line has the id ${id}`);
+    if (!detail) {
+      throw new ApiError('NOT_FOUND', `No line has the id ${id}`);
+    }
     return c.json(detail, 200);
   },
 );

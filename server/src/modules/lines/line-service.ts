@@ -16,7 +16,9 @@ export function serializeLine({ networkId }: Timetable, line: Line): LineRespons
 
 export function findLineDetail(timetable: Timetable, lineId: string): LineDetail | undefined {
   const line = findLine(timetable, lineId);
-  if (!line) return undefined;
+  if (!line) {
+    return undefined;
+  }
   const branches = listLineBranches(timetable, line).map((branch) =>
     branch.map((stationIndex) => timetable.stations[stationIndex]),
   );
@@ -47,7 +49,9 @@ function findViaStation(branch: Station[], branches: Station[][]): Station | und
   const alternatives = branches.filter(
     (other) => other !== branch && other[0] === branch[0] && other.at(-1) === branch.at(-1),
   );
-  if (alternatives.length === 0) return undefined;
+  if (alternatives.length === 0) {
+    return undefined;
+  }
   const ownStations = branch.filter((station) => !alternatives.flat().includes(station));
   return ownStations.at(Math.floor(ownStations.length / 2));
 }

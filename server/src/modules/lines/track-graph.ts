@@ -21,7 +21,9 @@ export function buildTrackGraph(sequences: number[][], stations: Station[]): Nei
 
   const neighbors: Neighbors = new Map(sequences.flat().map((stationIndex) => [stationIndex, []]));
   for (const { from, to } of hops) {
-    if (findTrackPath(neighbors, stations, from, to)) continue;
+    if (findTrackPath(neighbors, stations, from, to)) {
+      continue;
+    }
     appendToGroup(neighbors, from, to);
     appendToGroup(neighbors, to, from);
   }
@@ -35,7 +37,9 @@ export function findTrackPath(
   origin: number,
   destination: number,
 ): number[] | undefined {
-  if (neighbors.get(origin)?.includes(destination)) return [origin, destination];
+  if (neighbors.get(origin)?.includes(destination)) {
+    return [origin, destination];
+  }
   const maxLengthM =
     computeDistanceM(stations[origin], stations[destination]) * MAX_EXPRESS_STRETCH;
   const queue = [{ path: [origin], lengthM: 0 }];
@@ -45,7 +49,9 @@ export function findTrackPath(
     for (const to of neighbors.get(from) ?? []) {
       const totalM = lengthM + computeDistanceM(stations[from], stations[to]);
       const shortestM = shortestByStation.get(to)?.lengthM ?? Infinity;
-      if (totalM > maxLengthM || totalM >= shortestM) continue;
+      if (totalM > maxLengthM || totalM >= shortestM) {
+        continue;
+      }
       const entry = { path: [...path, to], lengthM: totalM };
       shortestByStation.set(to, entry);
       queue.push(entry);

@@ -47,7 +47,9 @@ function findJunctionPair(
   const getDistanceM = (first: number, second: number): number =>
     computeDistanceM(stations[first], stations[second]);
   const lengthM = getDistanceM(from, to);
-  if (lengthM < MIN_JOINING_HOP_LENGTH_M) return [];
+  if (lengthM < MIN_JOINING_HOP_LENGTH_M) {
+    return [];
+  }
   return stationIndexes
     .filter((via) => getDistanceM(via, to) < lengthM - MAX_SHARED_TRACK_DISTANCE_M)
     .filter(
@@ -65,7 +67,9 @@ export function insertPassedStations(
   chain: number[],
 ): number[] {
   const followingIndexes = listHops(chain).flatMap(([from, to]) => {
-    if (computeDistanceM(stations[from], stations[to]) < MIN_EXPRESS_HOP_LENGTH_M) return [to];
+    if (computeDistanceM(stations[from], stations[to]) < MIN_EXPRESS_HOP_LENGTH_M) {
+      return [to];
+    }
     return findTrackPath(trainTracks, stations, from, to)?.slice(1) ?? [to];
   });
   return [chain[0], ...followingIndexes];

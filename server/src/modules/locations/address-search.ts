@@ -58,7 +58,9 @@ export function searchAddresses(index: AddressIndex, query: NameQuery): Match<Ad
 function searchHouseNumbers(index: AddressIndex, query: NameQuery): Match<StreetMatch>[] {
   const text = query.terms.join(' ');
   const parts = HOUSE_NUMBER_QUERIES.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
-  if (parts?.street === undefined) return [];
+  if (parts?.street === undefined) {
+    return [];
+  }
   const number = Number(parts.number);
   const streetMatches = searchNames(index, { ...query, terms: parts.street.split(' ') });
 
@@ -73,7 +75,9 @@ function searchHouseNumbers(index: AddressIndex, query: NameQuery): Match<Street
 
 function buildAddress({ street, houseNumber }: StreetMatch): Address {
   const { name, postcode, city } = street;
-  if (!houseNumber) return { name, postcode, city, lat: street.lat, lng: street.lng };
+  if (!houseNumber) {
+    return { name, postcode, city, lat: street.lat, lng: street.lng };
+  }
   const { number, suffix, lat, lng } = houseNumber;
   const fullName = [number, formatSuffix(suffix), name].filter(Boolean).join(' ');
   return { name: fullName, postcode, city, lat, lng };

@@ -20,7 +20,9 @@ export class AddressStore {
 
   async refresh(): Promise<void> {
     for (const { networkId, version } of await this.db.select().from(addressImports)) {
-      if (this.entries.get(networkId)?.version === version) continue;
+      if (this.entries.get(networkId)?.version === version) {
+        continue;
+      }
       // If another import commits first, these streets are newer than `version` and load again.
       const index = await buildAddressIndex(await loadStreets(this.db, networkId));
       this.entries.set(networkId, { version, index });

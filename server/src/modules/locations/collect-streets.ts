@@ -88,9 +88,15 @@ function parseRow(
   const isTooLong = Object.values(streetName).some((text) => text.length > MAX_STREET_TEXT_LENGTH);
 
   const hasValidNumbers = Number.isInteger(number) && /^(\d{4,5})?$/.test(postcode);
-  if (!position || streetName.name === '' || isTooLong || !hasValidNumbers) return 'invalidCount';
-  if (!isWithinBounds(position, NETWORKS[networkId].bounds)) return 'outsideNetworkCount';
-  if (PLACEHOLDER_NAME.test(streetName.name)) return 'placeholderCount';
+  if (!position || streetName.name === '' || isTooLong || !hasValidNumbers) {
+    return 'invalidCount';
+  }
+  if (!isWithinBounds(position, NETWORKS[networkId].bounds)) {
+    return 'outsideNetworkCount';
+  }
+  if (PLACEHOLDER_NAME.test(streetName.name)) {
+    return 'placeholderCount';
+  }
   const suffix = splitTerms(getField('rep')).join('');
   return { streetName, houseNumber: { number, suffix, ...position } };
 }

@@ -51,7 +51,9 @@ function saveStreets(
       .values({ networkId, version, isDemo })
       .onDuplicateKeyUpdate({ set: { networkId } });
     const [currentImport] = await tx.select().from(addressImports).where(isNetworkImport);
-    if (isDemo && currentImport?.isDemo === false) return;
+    if (isDemo && currentImport?.isDemo === false) {
+      return;
+    }
 
     await tx.update(addressImports).set({ version, isDemo }).where(isNetworkImport);
     await tx.delete(streets).where(eq(streets.networkId, networkId));

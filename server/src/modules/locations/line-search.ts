@@ -32,8 +32,12 @@ export function buildLineEntries(lines: Line[]): LineEntry[] {
 /** Riders write metro 1 as "M1", and tram T2 as "tram 2". */
 function listAliases(key: string, mode: Mode): string[] {
   const letter = LETTER_BY_MODE[mode];
-  if (letter === undefined) return [];
-  if (/^\d/.test(key)) return [letter + key];
+  if (letter === undefined) {
+    return [];
+  }
+  if (/^\d/.test(key)) {
+    return [letter + key];
+  }
   return new RegExp(`^${letter}\\d`).test(key) ? [key.slice(1)] : [];
 }
 

@@ -45,7 +45,9 @@ export async function searchLocations(
   const addressIndex = context.addresses.find(query.network);
   const terms = splitTerms(query.q).slice(0, MAX_TERM_COUNT);
   const isRequested = (kind: Location['kind']): boolean => query.kinds?.includes(kind) ?? true;
-  if (terms.length === 0) return [];
+  if (terms.length === 0) {
+    return [];
+  }
 
   const lines = isRequested('line') ? searchLines(getLineEntries(timetable), terms) : [];
   const lineLocations = lines.map(({ id, shortName, termini }): Location => ({
@@ -54,7 +56,9 @@ export async function searchLocations(
     name: shortName,
     termini,
   }));
-  if (terms.join('').length < MIN_NAME_QUERY_LENGTH) return lineLocations;
+  if (terms.join('').length < MIN_NAME_QUERY_LENGTH) {
+    return lineLocations;
+  }
 
   const matchNames = (nameQuery: NameQuery): Match<Location>[] => [
     ...(isRequested('stop') ? matchStops(stopIndex, nameQuery, query) : []),

@@ -34,14 +34,18 @@ export function searchNames<Item>(
   index: NameIndex<Item>,
   { terms, isCorrected }: NameQuery,
 ): Match<Item>[] {
-  if (!isCorrected) return findMatches(index, terms, false);
+  if (!isCorrected) {
+    return findMatches(index, terms, false);
+  }
   const respacedMatches = listSpacingVariants(index, terms)
     .slice(0, MAX_SPACING_VARIANTS)
     .flatMap((variant) => findMatches(index, variant, false))
     .map(({ item, score }) => ({ item, score: score - SPACING_PENALTY }));
   const bestMatches = new Map<Item, Match<Item>>();
   for (const match of [...findMatches(index, terms, true), ...respacedMatches]) {
-    if (match.score > (bestMatches.get(match.item)?.score ?? 0)) bestMatches.set(match.item, match);
+    if (match.score > (bestMatches.get(match.item)?.score ?? 0)) {
+      bestMatches.set(match.item, match);
+    }
   }
   return [...bestMatches.values()];
 }
@@ -50,11 +54,17 @@ export function searchNames<Item>(
 export function selectBestMatches<Item>(matches: Match<Item>[], limit: number): Match<Item>[] {
   const bestMatches: Match<Item>[] = [];
   for (const match of matches) {
-    if (bestMatches.length === limit && match.score <= bestMatches[limit - 1].score) continue;
+    if (bestMatches.length === limit && match.score <= bestMatches[limit - 1].score) {
+      continue;
+    }
     let position = bestMatches.length;
-    while (position > 0 && bestMatches[position - 1].score < match.score) position--;
+    while (position > 0 && bestMatches[position - 1].score < match.score) {
+      position--;
+    }
     bestMatches.splice(position, 0, match);
-    if (bestMatches.length > limit) bestMatches.pop();
+    if (bestMatches.length > limit) {
+      bestMatches.pop();
+    }
   }
   return bestMatches;
 }
@@ -85,7 +95,9 @@ function findMatches<Item>(
   const matches: Match<Item>[] = [];
   for (const entry of findCandidates(index, queryTerms)) {
     const textScore = scoreEntry(entry, queryTerms);
-    if (textScore > 0) matches.push({ item: entry.item, score: textScore + entry.importance });
+    if (textScore > 0) {
+      matches.push({ item: entry.item, score: textScore + entry.importance });
+    }
   }
   return matches;
 }
@@ -114,10 +126,14 @@ function matchTypos<Item>(
   for (const edit of listSingleEdits(term)) {
     if (isLast && term.length >= MIN_TYPO_PREFIX_LENGTH) {
       for (const indexedTerm of index.atPrefix(edit).keys()) {
-        if (!similarities.has(indexedTerm)) similarities.set(indexedTerm, SIMILARITY.typoPrefix);
+        if (!similarities.has(indexedTerm)) {
+          similarities.set(indexedTerm, SIMILARITY.typoPrefix);
+        }
       }
     }
-    if (index.has(edit)) similarities.set(edit, SIMILARITY.typo);
+    if (index.has(edit)) {
+      similarities.set(edit, SIMILARITY.typo);
+    }
   }
   return similarities;
 }
@@ -137,7 +153,9 @@ function findCandidates<Item>(
     .sort((first, second) => first.entryCount - second.entryCount);
   const candidates = new Set<NameEntry<Item>>();
   for (const entries of rarestTerm?.entryLists ?? []) {
-    for (const entry of entries) candidates.add(entry);
+    for (const entry of entries) {
+      candidates.add(entry);
+    }
   }
   return candidates;
 }
@@ -152,7 +170,9 @@ function listSpacingVariants<Item>(index: NameIndex<Item>, terms: string[]): str
     if (nextTerm !== undefined && isIndexed(term + nextTerm)) {
       variants.push([...previousTerms, term + nextTerm, ...laterTerms]);
     }
-    if (term.length < MIN_SPLIT_TERM_LENGTH) continue;
+    if (term.length < MIN_SPLIT_TERM_LENGTH) {
+      continue;
+    }
     for (let length = 1; length < term.length; length++) {
       // The space is either missing, or replaced by the character at `length`.
       const splits = [length, length + 1].map((start) => [
@@ -160,7 +180,9 @@ function listSpacingVariants<Item>(index: NameIndex<Item>, terms: string[]): str
         term.slice(start),
       ]);
       const halves = splits.find((split) => split.every(isIndexed));
-      if (halves) variants.push([...previousTerms, ...halves, ...terms.slice(position + 1)]);
+      if (halves) {
+        variants.push([...previousTerms, ...halves, ...terms.slice(position + 1)]);
+      }
     }
   }
   return variants;

@@ -28,16 +28,22 @@ export function scoreEntry<Item>(entry: NameEntry<Item>, queryTerms: QueryTerm[]
     const contextSimilarity = similarity === 1 ? 0 : getContextSimilarity(entry, similarities);
     if (similarity > contextSimilarity) {
       matchedMask |= 1 << position;
-      if (firstPosition < 0) firstPosition = position;
+      if (firstPosition < 0) {
+        firstPosition = position;
+      }
     } else {
       similarity = contextSimilarity;
     }
-    if (similarity === 0 && isRequired) return 0;
+    if (similarity === 0 && isRequired) {
+      return 0;
+    }
     const weight = isRequired ? 1 : OPTIONAL_TERM_WEIGHT;
     similaritySum += similarity * weight;
     weightSum += weight;
   }
-  if (matchedMask === 0) return 0;
+  if (matchedMask === 0) {
+    return 0;
+  }
 
   const startsAlike = firstPosition === 0 || firstPosition === entry.keyPositions[0];
   return (
@@ -79,6 +85,8 @@ function getContextSimilarity<Item>(
 
 function computeCoverage(keyPositions: number[], matchedMask: number): number {
   let matchedCount = 0;
-  for (const position of keyPositions) matchedCount += (matchedMask >> position) & 1;
+  for (const position of keyPositions) {
+    matchedCount += (matchedMask >> position) & 1;
+  }
   return matchedCount / Math.max(keyPositions.length, 1);
 }

@@ -69,7 +69,9 @@ export function findLandmarkName(index: StopIndex, station: Station): string | n
   const isRail = ({ lineIndexes }: Station): boolean =>
     lineIndexes.some((lineIndex) => timetable.lines[lineIndex].mode !== 'bus');
   // A station is told apart by its lines.
-  if (isUnique(station) || isRail(station)) return null;
+  if (isUnique(station) || isRail(station)) {
+    return null;
+  }
 
   const landmark =
     findNearest(timetable, station, RAIL_LANDMARK_RADIUS_KM, (candidate) => {

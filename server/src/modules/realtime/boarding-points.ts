@@ -34,7 +34,9 @@ function createBoardingPoint(
 function getPlatformPoints(timetable: Timetable, platformIndex: number): BoardingPoint[] {
   const cache = pointCaches.get(timetable) ?? new Map<number, BoardingPoint[]>();
   const cachedPoints = cache.get(platformIndex);
-  if (cachedPoints) return cachedPoints;
+  if (cachedPoints) {
+    return cachedPoints;
+  }
 
   const { offsets, patternIndexes, positions } = timetable.platformCalls;
   const points: BoardingPoint[] = [];
@@ -56,7 +58,9 @@ export function listBoardingPoints(
   const points: BoardingPoint[] = [];
   for (const platformIndex of platformIndexes) {
     for (const point of getPlatformPoints(timetable, platformIndex)) {
-      if (lineIndex === undefined || point.lineIndex === lineIndex) points.push(point);
+      if (lineIndex === undefined || point.lineIndex === lineIndex) {
+        points.push(point);
+      }
     }
   }
   return points;

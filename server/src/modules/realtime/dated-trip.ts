@@ -70,7 +70,9 @@ export function listServiceDays(timetable: Timetable, { fromMs, toMs }: TimeRang
   const serviceDays: number[] = [];
   for (let serviceDay = firstDay; serviceDay <= lastDay; serviceDay++) {
     const startMs = getServiceDayStartMs(serviceDay);
-    if (startMs >= earliestStartMs && startMs <= toMs) serviceDays.push(serviceDay);
+    if (startMs >= earliestStartMs && startMs <= toMs) {
+      serviceDays.push(serviceDay);
+    }
   }
   return serviceDays;
 }

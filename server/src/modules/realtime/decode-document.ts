@@ -24,7 +24,9 @@ const DECODERS: Record<FeedKind, (bytes: Uint8Array) => Promise<DecodedDocument>
       producedAt,
       matchInto: (builder, updatedAt) =>
         forEachInTimeSlices(entities, ({ id, tripUpdate }) => {
-          if (tripUpdate) matchTripUpdate(builder, tripUpdate, id, updatedAt);
+          if (tripUpdate) {
+            matchTripUpdate(builder, tripUpdate, id, updatedAt);
+          }
         }),
     };
   },
@@ -34,7 +36,9 @@ const DECODERS: Record<FeedKind, (bytes: Uint8Array) => Promise<DecodedDocument>
       producedAt,
       matchInto: (builder, updatedAt) =>
         forEachInTimeSlices(entities, ({ id, alert }) => {
-          if (alert) matchAlert(builder, alert, id, updatedAt);
+          if (alert) {
+            matchAlert(builder, alert, id, updatedAt);
+          }
         }),
     };
   },

@@ -36,7 +36,9 @@ export type TrafficMessageRecord = z.infer<typeof TrafficMessageRecordSchema>;
 
 export function parseJsonArray(bytes: Uint8Array): unknown[] {
   const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
-  if (!Array.isArray(json)) throw new Error('the JSON value is not an array of records');
+  if (!Array.isArray(json)) {
+    throw new Error('the JSON value is not an array of records');
+  }
   return json;
 }
 

@@ -23,8 +23,11 @@ function findFirstTripIndex({ trips }: Timetable, pattern: Pattern, startSec: nu
   let high = low + pattern.tripCount;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (trips.startTimesSec[middle] < startSec) low = middle + 1;
-    else high = middle;
+    if (trips.startTimesSec[middle] < startSec) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low;
 }
@@ -52,8 +55,12 @@ function findCallsOfDay(
     const firstIndex = findFirstTripIndex(timetable, pattern, earliestStartSec);
     const endIndex = pattern.firstTripIndex + pattern.tripCount;
     for (let tripIndex = firstIndex; tripIndex < endIndex; tripIndex++) {
-      if (startTimesSec[tripIndex] > latestStartSec) break;
-      if (!isServiceActive[serviceIndexes[tripIndex]]) continue;
+      if (startTimesSec[tripIndex] > latestStartSec) {
+        break;
+      }
+      if (!isServiceActive[serviceIndexes[tripIndex]]) {
+        continue;
+      }
       const delaySec = tripStates?.get(tripIndex)?.departureDelaysSec[position] ?? 0;
       const expectedSec = getDepartureSec(timetable, tripIndex, position) + delaySec;
       if (expectedSec >= fromSec && expectedSec <= toSec) {

@@ -19,7 +19,9 @@ const MAX_RUN_DISTANCE_MS = 12 * millisecondsInHour;
 /** Returns the indexes of a GTFS trip id. `start_time` picks one run of a frequency-based trip. */
 function listTripIndexes(timetable: Timetable, descriptor: GtfsRealtime.ITripDescriptor): number[] {
   const tripIndexes = timetable.tripIndexesByGtfsId.get(descriptor.tripId ?? '') ?? [];
-  if (tripIndexes.length <= 1 || !descriptor.startTime) return tripIndexes;
+  if (tripIndexes.length <= 1 || !descriptor.startTime) {
+    return tripIndexes;
+  }
   const startSec = parseTimeSec(descriptor.startTime);
   return tripIndexes.filter((index) => timetable.trips.startTimesSec[index] === startSec);
 }
@@ -60,7 +62,9 @@ export function findUpdatedTrip(
   for (const serviceDay of serviceDays) {
     const isServiceActive = getActiveServiceFlags(timetable, serviceDay);
     for (const tripIndex of listTripIndexes(timetable, update.trip)) {
-      if (!isServiceActive[timetable.trips.serviceIndexes[tripIndex]]) continue;
+      if (!isServiceActive[timetable.trips.serviceIndexes[tripIndex]]) {
+        continue;
+      }
       const trip = getDatedTrip(timetable, EMPTY_REALTIME_STATE, tripIndex, serviceDay);
       const distanceMs = computeRunDistanceMs(timetable, trip, update, feedTimeMs);
       if (distanceMs < nearestDistanceMs) {

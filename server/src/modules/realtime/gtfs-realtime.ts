@@ -21,7 +21,9 @@ export function toInstantMs(time: GtfsRealtime.ITimeRange['start']): number | un
 }
 
 function* readFieldTags(reader: protobuf.Reader): Generator<number> {
-  while (reader.pos < reader.len) yield reader.uint32();
+  while (reader.pos < reader.len) {
+    yield reader.uint32();
+  }
 }
 
 /** Decodes entity by entity, because `FeedMessage.decode` blocks the event loop on a large feed. */
@@ -31,13 +33,19 @@ export async function decodeGtfsRealtime(bytes: Uint8Array): Promise<GtfsRealtim
   const entities: GtfsRealtime.FeedEntity[] = [];
   await forEachInTimeSlices(readFieldTags(reader), (tag) => {
     const fieldNumber = tag >>> WIRE_TYPE_BIT_COUNT;
-    if (fieldNumber === HEADER_FIELD_NUMBER) headers.push(FeedHeader.decode(reader.bytes()));
-    else if (fieldNumber === ENTITY_FIELD_NUMBER) entities.push(FeedEntity.decode(reader.bytes()));
-    else reader.skipType(tag & WIRE_TYPE_MASK);
+    if (fieldNumber === HEADER_FIELD_NUMBER) {
+      headers.push(FeedHeader.decode(reader.bytes()));
+    } else if (fieldNumber === ENTITY_FIELD_NUMBER) {
+      entities.push(FeedEntity.decode(reader.bytes()));
+    } else {
+      reader.skipType(tag & WIRE_TYPE_MASK);
+    }
   });
 
   const header = headers.at(-1);
-  if (!header) throw new Error('the GTFS-Realtime header is missing');
+  if (!header) {
+    throw new Error('the GTFS-Realtime header is missing');
+  }
   if (header.incrementality !== FeedHeader.Incrementality.FULL_DATASET) {
     throw new Error('incrementality is DIFFERENTIAL; expected FULL_DATASET');
   }

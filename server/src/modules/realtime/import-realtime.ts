@@ -31,16 +31,26 @@ interface RealtimeImportSummary {
 async function listFileKinds(filePath: string, bytes: Buffer): Promise<FeedKind[]> {
   if (extname(filePath).toLowerCase() === '.json') {
     const [firstRecord] = parseJsonArray(bytes);
-    if (firstRecord === undefined) return [...JSON_KINDS];
+    if (firstRecord === undefined) {
+      return [...JSON_KINDS];
+    }
     const isMessage = firstRecord instanceof Object && 'lineIds' in firstRecord;
     return [isMessage ? 'traffic-messages' : 'departures'];
   }
   const { entities } = await decodeGtfsRealtime(bytes);
-  if (entities.length === 0) return [...GTFS_REALTIME_KINDS];
+  if (entities.length === 0) {
+    return [...GTFS_REALTIME_KINDS];
+  }
   const kinds: FeedKind[] = [];
-  if (entities.some((entity) => entity.tripUpdate)) kinds.push('trip-updates');
-  if (entities.some((entity) => entity.alert)) kinds.push('alerts');
-  if (kinds.length === 0) throw new Error('it holds no trip update and no alert');
+  if (entities.some((entity) => entity.tripUpdate)) {
+    kinds.push('trip-updates');
+  }
+  if (entities.some((entity) => entity.alert)) {
+    kinds.push('alerts');
+  }
+  if (kinds.length === 0) {
+    throw new Error('it holds no trip update and no alert');
+  }
   return kinds;
 }
 
@@ -81,6 +91,8 @@ export async function importRealtime(
       );
     },
   );
-  for (const kind of kinds) await saveDocument(context, timetable, kind, bytes);
+  for (const kind of kinds) {
+    await saveDocument(context, timetable, kind, bytes);
+  }
   return { kinds, counts: builder.counts };
 }

@@ -19,7 +19,9 @@ function listTimedCalls(
   const calls: AddedCall[] = [];
   for (const stopTimeUpdate of update.stopTimeUpdate ?? []) {
     const predictedMs = getPredictedMs(stopTimeUpdate);
-    if (predictedMs === undefined) continue;
+    if (predictedMs === undefined) {
+      continue;
+    }
     const { stopId, departure, arrival } = stopTimeUpdate;
     const platformIndex = timetable.platformIndexesByGtfsId.get(stopId ?? '')?.[0];
     if (platformIndex === undefined) {
@@ -29,7 +31,9 @@ function listTimedCalls(
     // The absolute time holds even when the delay that comes with it does not.
     const givenDelaySec = readOptionalNumber(departure ?? arrival, 'delay') ?? 0;
     const delaySec = isPlausibleDelay(givenDelaySec) ? givenDelaySec : 0;
-    if (delaySec !== givenDelaySec) counts.implausibleDelays++;
+    if (delaySec !== givenDelaySec) {
+      counts.implausibleDelays++;
+    }
     calls.push({ platformIndex, delaySec, scheduledMs: predictedMs - delaySec * 1000 });
   }
   return calls;

@@ -16,7 +16,9 @@ function findRecordCalls(timetable: Timetable, record: DepartureRecord): Call<Sc
   );
   const calls = findCallsScheduledAt(timetable, points, Date.parse(record.scheduledAt));
   const exactCalls = calls.filter(({ trip }) => trip.pattern.direction === record.direction);
-  if (exactCalls.length > 0) return exactCalls;
+  if (exactCalls.length > 0) {
+    return exactCalls;
+  }
   const directionSlug = toSlug(record.direction);
   const partialCalls = calls.filter(({ trip }) =>
     toSlug(trip.pattern.direction).includes(directionSlug),
@@ -38,7 +40,9 @@ export function matchDepartureRecord(
     builder.counts.unmatchedUpdates++;
     return;
   }
-  if (!hasDelay) builder.counts.implausibleDelays++;
+  if (!hasDelay) {
+    builder.counts.implausibleDelays++;
+  }
 
   const update = builder.openTripUpdate(call.trip, updatedAt);
   update.isShortTrain ||= record.shortTrain;

@@ -31,14 +31,20 @@ function readCallUpdates(
     }
     previousPosition = position;
     const callUpdate = readCallUpdate({ trip, position }, stopTimeUpdate);
-    if (callUpdate === 'implausible') counts.implausibleDelays++;
+    if (callUpdate === 'implausible') {
+      counts.implausibleDelays++;
+    }
     // A diverted trip can list a stop twice: with its time, and as skipped by the planned route.
-    else if (!callUpdates.get(position)?.delays) callUpdates.set(position, callUpdate);
+    else if (!callUpdates.get(position)?.delays) {
+      callUpdates.set(position, callUpdate);
+    }
   }
 
   // The delay of the whole trip holds until the first stop that has its own.
   const tripDelaySec = readOptionalNumber(update, 'delay');
-  if (tripDelaySec === undefined || callUpdates.has(0)) return callUpdates;
+  if (tripDelaySec === undefined || callUpdates.has(0)) {
+    return callUpdates;
+  }
   if (isPlausibleDelay(tripDelaySec)) {
     callUpdates.set(0, { delays: { arrivalSec: tripDelaySec, departureSec: tripDelaySec } });
   } else {

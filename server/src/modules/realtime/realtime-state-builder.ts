@@ -37,15 +37,20 @@ export class RealtimeStateBuilder {
   /** Returns the trip's update for the caller to fill in. It is as old as its oldest source. */
   openTripUpdate(trip: ScheduledTrip, updatedAt: Date): TripUpdate {
     const update = this.updatedTrips.get(getTripKey(trip))?.update ?? createTripUpdate(updatedAt);
-    if (updatedAt < update.updatedAt) update.updatedAt = updatedAt;
+    if (updatedAt < update.updatedAt) {
+      update.updatedAt = updatedAt;
+    }
     this.updatedTrips.set(getTripKey(trip), { trip, update });
     this.counts.updatedTrips = this.updatedTrips.size;
     return update;
   }
 
   addTrip(trip: AddedTrip): void {
-    if (this.addedTrips.has(trip.addedTripId)) this.counts.repeatedTrips++;
-    else this.addedTrips.set(trip.addedTripId, trip);
+    if (this.addedTrips.has(trip.addedTripId)) {
+      this.counts.repeatedTrips++;
+    } else {
+      this.addedTrips.set(trip.addedTripId, trip);
+    }
     this.counts.addedTrips = this.addedTrips.size;
   }
 

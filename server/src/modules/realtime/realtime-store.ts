@@ -14,7 +14,9 @@ import type { FeedKind } from './transit-feed.js';
 
 function computeFeedStatus(documents: DocumentMetadata[], kinds: FeedKind[]): FeedStatus | null {
   const selectedDocuments = documents.filter(({ kind }) => kinds.includes(kind));
-  if (selectedDocuments.length === 0) return null;
+  if (selectedDocuments.length === 0) {
+    return null;
+  }
   const failureTimes = selectedDocuments.flatMap(({ failedAt }) => failedAt ?? []);
   return {
     updatedAt: max(selectedDocuments.map(({ updatedAt }) => updatedAt)),
@@ -57,7 +59,9 @@ export class RealtimeStore {
     for (const networkId of NETWORK_IDS) {
       const timetable = this.timetables.find(networkId);
       const version = JSON.stringify(allMetadata.filter((row) => row.networkId === networkId));
-      if (!timetable || version === this.entries.get(timetable)?.version) continue;
+      if (!timetable || version === this.entries.get(timetable)?.version) {
+        continue;
+      }
       this.entries.set(timetable, { version, state: await loadRealtimeState(this.db, timetable) });
     }
   }

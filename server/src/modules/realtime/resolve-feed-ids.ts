@@ -9,6 +9,8 @@ export function resolveLineIndexes(timetable: Timetable, id: string): number[] {
 /** Resolves a Stop id or a GTFS `stop_id`. */
 export function resolvePlatformIndexes(timetable: Timetable, id: string): number[] {
   const stationIndex = timetable.stationIndexById.get(id);
-  if (stationIndex === undefined) return timetable.platformIndexesByGtfsId.get(id) ?? [];
+  if (stationIndex === undefined) {
+    return timetable.platformIndexesByGtfsId.get(id) ?? [];
+  }
   return timetable.stations[stationIndex].platformIndexes;
 }

@@ -54,7 +54,9 @@ export function findCallPosition(
   const stopSequence = readOptionalNumber(update, 'stopSequence');
   const hasStopSequence = (position: number): boolean =>
     getStopSequence(timetable, trip.tripIndex, position) === stopSequence;
-  if (!update.stopId) return listPositions(trip, hasStopSequence).at(0);
+  if (!update.stopId) {
+    return listPositions(trip, hasStopSequence).at(0);
+  }
 
   const platformIndexes = timetable.platformIndexesByGtfsId.get(update.stopId) ?? [];
   const positions = listPositionsAt(trip, platformIndexes);
@@ -65,13 +67,19 @@ export function findCallPosition(
     );
     return listPositionsAt(trip, siblingIndexes).find(hasStopSequence);
   }
-  if (positions.length === 1) return positions[0];
-  if (positions.some(hasStopSequence)) return positions.find(hasStopSequence);
+  if (positions.length === 1) {
+    return positions[0];
+  }
+  if (positions.some(hasStopSequence)) {
+    return positions.find(hasStopSequence);
+  }
 
   const laterPositions = positions.filter((position) => position > previousPosition);
   const candidates = laterPositions.length > 0 ? laterPositions : positions;
   const predictedMs = getPredictedMs(update);
-  if (predictedMs === undefined || previousPosition >= 0) return candidates[0];
+  if (predictedMs === undefined || previousPosition >= 0) {
+    return candidates[0];
+  }
   const getGapMs = (position: number): number =>
     Math.abs(getScheduledDepartureMs({ trip, position }) - predictedMs);
   return candidates.sort((first, second) => getGapMs(first) - getGapMs(second))[0];
@@ -83,14 +91,22 @@ function computeDelaySec(event: StopTimeEvent, scheduledMs: number): number | un
 }
 
 export function readCallUpdate(call: Call, update: StopTimeUpdate): CallUpdate | 'implausible' {
-  if (update.scheduleRelationship === SKIPPED) return { isSkipped: true };
-  if (update.scheduleRelationship === NO_DATA) return { hasNoData: true };
+  if (update.scheduleRelationship === SKIPPED) {
+    return { isSkipped: true };
+  }
+  if (update.scheduleRelationship === NO_DATA) {
+    return { hasNoData: true };
+  }
 
   const arrivalSec = computeDelaySec(update.arrival, getScheduledArrivalMs(call));
   const givenDepartureSec = computeDelaySec(update.departure, getScheduledDepartureMs(call));
   const departureSec = givenDepartureSec ?? arrivalSec;
-  if (departureSec === undefined) return {};
-  if (!isPlausibleDelay(departureSec)) return 'implausible';
+  if (departureSec === undefined) {
+    return {};
+  }
+  if (!isPlausibleDelay(departureSec)) {
+    return 'implausible';
+  }
   const hasArrival = arrivalSec !== undefined && isPlausibleDelay(arrivalSec);
   return { delays: { arrivalSec: hasArrival ? arrivalSec : departureSec, departureSec } };
 }

@@ -77,7 +77,9 @@ function restoreCallOrder(
   let nextArrivalSec = Infinity;
   let nextDelaySec = 0;
   for (let position = isSkipped.length - 1; position >= 0; position--) {
-    if (isSkipped[position]) continue;
+    if (isSkipped[position]) {
+      continue;
+    }
     const isOutOfOrder =
       departureOffsetsSec[position] + departureDelaysSec[position] > nextArrivalSec;
     if (isOutOfOrder && !callUpdates.get(position)?.delays) {

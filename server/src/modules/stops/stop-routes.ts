@@ -69,7 +69,9 @@ stopRoutes.openapi(
     const { id } = c.req.valid('param');
     const timetable = c.var.context.timetables.findByEntityId(id);
     const station = timetable && findStation(timetable, id);
-    if (!station) throw new ApiError('NOT_FOUND', `No stop has the id ${id}`);
+    if (!station) {
+      throw new ApiError('NOT_FOUND', `No stop has the id ${id}`);
+    }
     return c.json(serializeStop(timetable, station), 200);
   },
 );

@@ -24,7 +24,9 @@ export function serializeStop(timetable: Timetable, station: Station): Stop {
 }
 
 export function listStops(timetable: Timetable, { lat, lng, radiusM, bbox }: StopQuery): Stop[] {
-  if (bbox && lat === undefined && lng === undefined) return listStopsInBox(timetable, bbox);
+  if (bbox && lat === undefined && lng === undefined) {
+    return listStopsInBox(timetable, bbox);
+  }
   if (!bbox && lat !== undefined && lng !== undefined) {
     return listNearbyStops(timetable, { lat, lng }, radiusM);
   }

@@ -33,7 +33,9 @@ export async function indexTimetable(
 function indexByEntityId(entities: { id: string; formerIds: string[] }[]): Map<string, number> {
   const indexById = new Map<string, number>();
   entities.forEach(({ id, formerIds }, index) => {
-    for (const entityId of [id, ...formerIds]) indexById.set(entityId, index);
+    for (const entityId of [id, ...formerIds]) {
+      indexById.set(entityId, index);
+    }
   });
   return indexById;
 }
@@ -44,7 +46,9 @@ async function indexByGtfsId<Item>(
 ): Promise<Map<string, number[]>> {
   const indexesByGtfsId = new Map<string, number[]>();
   await forEachInTimeSlices(items.entries(), ([index, item]) => {
-    for (const gtfsId of getGtfsIds(item)) appendToGroup(indexesByGtfsId, gtfsId, index);
+    for (const gtfsId of getGtfsIds(item)) {
+      appendToGroup(indexesByGtfsId, gtfsId, index);
+    }
   });
   return indexesByGtfsId;
 }

@@ -20,10 +20,14 @@ export function getServiceDay(instant: Date): number {
 /** Returns the instant from which GTFS times count: local noon minus 12 h, not local midnight. */
 export function getServiceDayStartMs(serviceDay: number): number {
   const cachedStartMs = dayStartCache.get(serviceDay);
-  if (cachedStartMs !== undefined) return cachedStartMs;
+  if (cachedStartMs !== undefined) {
+    return cachedStartMs;
+  }
 
   const startMs = computeServiceDayStartMs(serviceDay);
-  if (dayStartCache.size >= MAX_CACHED_DAY_COUNT) dayStartCache.clear();
+  if (dayStartCache.size >= MAX_CACHED_DAY_COUNT) {
+    dayStartCache.clear();
+  }
   dayStartCache.set(serviceDay, startMs);
   return startMs;
 }
@@ -48,15 +52,21 @@ export function formatServiceDay(serviceDay: number): string {
 /** Parses `YYYYMMDD` or `YYYY-MM-DD`. Returns undefined if `text` is not a calendar date. */
 export function parseServiceDay(text: string): number | undefined {
   const match = /^(\d{4})-?(\d{2})-?(\d{2})$/.exec(text);
-  if (!match) return undefined;
+  if (!match) {
+    return undefined;
+  }
   const month = Number(match[2]) - 1;
   const date = new Date(Date.UTC(Number(match[1]), month, Number(match[3])));
   return date.getUTCMonth() === month ? date.getTime() / millisecondsInDay : undefined;
 }
 
 export function isServiceActive(service: Service, serviceDay: number): boolean {
-  if (service.addedDays.includes(serviceDay)) return true;
-  if (serviceDay < service.startDay || serviceDay > service.endDay) return false;
+  if (service.addedDays.includes(serviceDay)) {
+    return true;
+  }
+  if (serviceDay < service.startDay || serviceDay > service.endDay) {
+    return false;
+  }
   const weekdayBit = 1 << ((serviceDay + EPOCH_WEEKDAY) % 7);
   return (service.weekdayMask & weekdayBit) !== 0 && !service.removedDays.includes(serviceDay);
 }
@@ -65,12 +75,16 @@ export function isServiceActive(service: Service, serviceDay: number): boolean {
 export function getActiveServiceFlags({ services }: TimetableData, serviceDay: number): Uint8Array {
   const flagsByDay = serviceFlagsCache.get(services) ?? new Map<number, Uint8Array>();
   const cachedFlags = flagsByDay.get(serviceDay);
-  if (cachedFlags) return cachedFlags;
+  if (cachedFlags) {
+    return cachedFlags;
+  }
 
   const flags = Uint8Array.from(services, (service) =>
     Number(isServiceActive(service, serviceDay)),
   );
-  if (flagsByDay.size >= MAX_CACHED_DAY_COUNT) flagsByDay.clear();
+  if (flagsByDay.size >= MAX_CACHED_DAY_COUNT) {
+    flagsByDay.clear();
+  }
   serviceFlagsCache.set(services, flagsByDay.set(serviceDay, flags));
   return flags;
 }

@@ -13,7 +13,9 @@ interface SpatialMatch {
 
 export function buildSpatialIndex(positions: Point[]): KDBush {
   const spatialIndex = new KDBush(positions.length);
-  for (const { lat, lng } of positions) spatialIndex.add(lng, lat);
+  for (const { lat, lng } of positions) {
+    spatialIndex.add(lng, lat);
+  }
   return spatialIndex.finish();
 }
 
@@ -45,7 +47,9 @@ export function findNearbyStations(
   const matches = new Map<number, SpatialMatch>();
   for (const platformMatch of findNearbyPlatforms(timetable, center, radiusM)) {
     const index = timetable.platforms[platformMatch.index].stationIndex;
-    if (!matches.has(index)) matches.set(index, { index, distanceM: platformMatch.distanceM });
+    if (!matches.has(index)) {
+      matches.set(index, { index, distanceM: platformMatch.distanceM });
+    }
   }
   return [...matches.values()];
 }

@@ -4,14 +4,18 @@ import type { Line, Station, Timetable, TimetableData } from './timetable.js';
 /** Resolves a current, former or retired Stop id. A retired station has no platforms or lines. */
 export function findStation(timetable: Timetable, stopId: string): Station | undefined {
   const index = timetable.stationIndexById.get(stopId);
-  if (index !== undefined) return timetable.stations[index];
+  if (index !== undefined) {
+    return timetable.stations[index];
+  }
   return timetable.retiredStations.find((station) => hasId(station, stopId));
 }
 
 /** Resolves a current, former or retired Line id. A retired line has no patterns. */
 export function findLine(timetable: Timetable, lineId: string): Line | undefined {
   const index = timetable.lineIndexById.get(lineId);
-  if (index !== undefined) return timetable.lines[index];
+  if (index !== undefined) {
+    return timetable.lines[index];
+  }
   return timetable.retiredLines.find((line) => hasId(line, lineId));
 }
 

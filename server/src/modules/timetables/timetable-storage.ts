@@ -40,7 +40,9 @@ export async function loadTimetable(
     .from(timetables)
     .innerJoin(timetableChunks, eq(timetableChunks.networkId, timetables.networkId))
     .where(eq(timetables.networkId, networkId));
-  if (rows.length === 0) return undefined;
+  if (rows.length === 0) {
+    return undefined;
+  }
 
   const { version, importedAt, formatVersion } = rows[0].timetable;
   if (formatVersion !== FORMAT_VERSION) {

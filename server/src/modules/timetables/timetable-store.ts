@@ -41,10 +41,16 @@ export class TimetableStore {
   private async loadChanges(): Promise<void> {
     const versions = await listTimetableVersions(this.db);
     for (const networkId of NETWORK_IDS) {
-      if (!versions.has(networkId)) continue;
-      if (versions.get(networkId) === this.find(networkId)?.version) continue;
+      if (!versions.has(networkId)) {
+        continue;
+      }
+      if (versions.get(networkId) === this.find(networkId)?.version) {
+        continue;
+      }
       const stored = await loadTimetable(this.db, networkId);
-      if (!stored) continue;
+      if (!stored) {
+        continue;
+      }
       const { data, version, importedAt } = stored;
       this.timetables.set(networkId, await indexTimetable(data, version, importedAt));
     }

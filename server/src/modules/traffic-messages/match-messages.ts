@@ -40,12 +40,16 @@ function listSelectedLineIndexes(
 ): number[] | undefined {
   const { patterns, trips, platformCalls, tripIndexesByGtfsId } = timetable;
   const selectedRouteId = routeId || trip?.routeId;
-  if (selectedRouteId) return resolveLineIndexes(timetable, selectedRouteId);
+  if (selectedRouteId) {
+    return resolveLineIndexes(timetable, selectedRouteId);
+  }
   if (trip?.tripId) {
     const tripIndexes = tripIndexesByGtfsId.get(trip.tripId) ?? [];
     return tripIndexes.map((tripIndex) => patterns[trips.patternIndexes[tripIndex]].lineIndex);
   }
-  if (!stopId) return undefined;
+  if (!stopId) {
+    return undefined;
+  }
   const { offsets, patternIndexes } = platformCalls;
   return resolvePlatformIndexes(timetable, stopId)
     .flatMap((index) => [...patternIndexes.subarray(offsets[index], offsets[index + 1])])

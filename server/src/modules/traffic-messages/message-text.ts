@@ -36,7 +36,9 @@ function readFrenchText(text: GtfsRealtime.ITranslatedString | null | undefined)
 
 function deriveTitle(body: string): string {
   const sentence = FIRST_SENTENCE_PATTERN.exec(body)?.[0] ?? '';
-  if (sentence.length <= MAX_DERIVED_TITLE_LENGTH) return sentence;
+  if (sentence.length <= MAX_DERIVED_TITLE_LENGTH) {
+    return sentence;
+  }
   return `${sentence.slice(0, MAX_DERIVED_TITLE_LENGTH).replace(/\s+\S*$/, '')}…`;
 }
 

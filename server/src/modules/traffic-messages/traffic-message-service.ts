@@ -20,7 +20,9 @@ function serializeTrafficMessage(
   now: Date,
 ): TrafficMessage | undefined {
   const period = periods.find(({ to }) => to === null || to > now);
-  if (!period) return undefined;
+  if (!period) {
+    return undefined;
+  }
   const from = period.from.toISOString();
   return { ...message, from, to: period.to?.toISOString() ?? null, isActive: period.from <= now };
 }
@@ -49,7 +51,9 @@ export function getTrafficMessageList(
   const timetable = context.timetables.get(network);
   const line = lineId === undefined ? undefined : resolveLine(timetable, lineId);
   const status = context.realtime.get(timetable).trafficMessageStatus;
-  if (!status) return { items: [], source: 'unavailable', updatedAt: null, isStale: true };
+  if (!status) {
+    return { items: [], source: 'unavailable', updatedAt: null, isStale: true };
+  }
 
   return {
     items: listTrafficMessages(context, network).filter(

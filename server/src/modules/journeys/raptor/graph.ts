@@ -20,8 +20,12 @@ export class EdgeList {
 
 export function buildGraph(nodeCount: number, edges: EdgeList): Graph {
   const offsets = new Int32Array(nodeCount + 1);
-  for (const source of edges.sources) offsets[source + 1]++;
-  for (let node = 0; node < nodeCount; node++) offsets[node + 1] += offsets[node];
+  for (const source of edges.sources) {
+    offsets[source + 1]++;
+  }
+  for (let node = 0; node < nodeCount; node++) {
+    offsets[node + 1] += offsets[node];
+  }
 
   const targets = new Int32Array(edges.sources.length);
   const weights = new Int32Array(edges.sources.length);
@@ -60,7 +64,9 @@ export function simplifyGraph(graph: Graph): Graph {
   const edges = new EdgeList();
   const lastEdgeByTarget = new Int32Array(getNodeCount(graph));
   visitEdges(graph, (source, target, weight) => {
-    if (source === target) return;
+    if (source === target) {
+      return;
+    }
     const edge = lastEdgeByTarget[target];
     if (edges.sources[edge] === source && edges.targets[edge] === target) {
       edges.weights[edge] = Math.min(edges.weights[edge], weight);

@@ -17,18 +17,26 @@ export function computeLowerBounds(network: Network, egressWalks: StopWalk[]): I
   const isVisited = new Uint8Array(stationCount);
   const buckets: number[][] = [];
   const relaxStation = (station: number, durationSec: number): void => {
-    if (durationSec >= boundsSec[station]) return;
+    if (durationSec >= boundsSec[station]) {
+      return;
+    }
     boundsSec[station] = durationSec;
     isVisited[station] = 0;
     const bucketIndex = Math.floor(durationSec / BUCKET_WIDTH_SEC);
-    while (buckets.length <= bucketIndex) buckets.push([]);
+    while (buckets.length <= bucketIndex) {
+      buckets.push([]);
+    }
     buckets[bucketIndex].push(station);
   };
 
-  for (const walk of egressWalks) relaxStation(network.stopStations[walk.stop], walk.durationSec);
+  for (const walk of egressWalks) {
+    relaxStation(network.stopStations[walk.stop], walk.durationSec);
+  }
   for (const bucket of buckets) {
     for (const station of bucket) {
-      if (isVisited[station]) continue;
+      if (isVisited[station]) {
+        continue;
+      }
       isVisited[station] = 1;
       for (let edge = offsets[station]; edge < offsets[station + 1]; edge++) {
         relaxStation(targets[edge], boundsSec[station] + weights[edge]);

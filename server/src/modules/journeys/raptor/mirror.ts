@@ -23,7 +23,9 @@ export function mirrorSchedule(schedule: Schedule): Schedule {
 
 function mirrorTimes(timesSec: Int32Array): Int32Array {
   const mirroredTimesSec = timesSec.toReversed();
-  for (let index = 0; index < mirroredTimesSec.length; index++) mirroredTimesSec[index] *= -1;
+  for (let index = 0; index < mirroredTimesSec.length; index++) {
+    mirroredTimesSec[index] *= -1;
+  }
   return mirroredTimesSec;
 }
 

@@ -86,7 +86,9 @@ export function indexStopRoutes(schedule: Schedule, stopCount: number): Graph {
   schedule.routes.forEach(({ firstCall, callCount }, routeIndex) => {
     for (let position = 0; position < callCount; position++) {
       const call = firstCall + position;
-      if (schedule.canBoard[call]) edges.add(schedule.callStops[call], routeIndex, position);
+      if (schedule.canBoard[call]) {
+        edges.add(schedule.callStops[call], routeIndex, position);
+      }
     }
   });
   return buildGraph(stopCount, edges);

@@ -32,9 +32,13 @@ export function selectOptions(transitJourneys: Journey[], walk: Journey | undefi
     // A walk can start at any time, so it dominates every journey that lasts as long.
     const isSlowerThanWalk = walk && getDurationSec(journey) >= getDurationSec(walk);
     const isDominated = options.some((option) => isAtLeastAsGood(option, journey));
-    if (!isSlowerThanWalk && !isDominated) options.push(journey);
+    if (!isSlowerThanWalk && !isDominated) {
+      options.push(journey);
+    }
   }
-  if (!walk) return options;
+  if (!walk) {
+    return options;
+  }
 
   const isWalkFastest = options.every((option) => walk.arrivalSec <= option.arrivalSec);
   const isWalkUseful = isWalkFastest || getDurationSec(walk) <= SHORT_WALK_SEC;

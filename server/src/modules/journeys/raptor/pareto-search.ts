@@ -39,7 +39,9 @@ export function findParetoJourneys(spaces: SearchSpaces, query: ParetoQuery): Jo
 
   for (const limitSec of listArrivalLimits(spaces.main, query)) {
     const result = searchUntil(limitSec);
-    if (result.journeys.length === 0) continue;
+    if (result.journeys.length === 0) {
+      continue;
+    }
     const usefulLimitSec = result.journeys[0].arrivalSec + slackSec;
     const { journeys, stopTimes } =
       usefulLimitSec <= limitSec ? result : searchUntil(usefulLimitSec);

@@ -29,8 +29,12 @@ export function runRounds(space: SearchSpace, limits: SearchLimits): SearchResul
     state.hasMarkedStops = false;
     traverseRoutes(state, accumulateRoutes(state));
     const journey = reachDestination(state);
-    if (journey) journeys.unshift(journey);
-    if (state.round < limits.maxRideCount) relaxFootpaths(state);
+    if (journey) {
+      journeys.unshift(journey);
+    }
+    if (state.round < limits.maxRideCount) {
+      relaxFootpaths(state);
+    }
   }
   return { journeys, stopTimes: state };
 }
@@ -41,7 +45,9 @@ function accumulateRoutes(state: SearchState): Int32Array {
   const { offsets, targets: routeIndexes, weights: positions } = stopRoutes;
   const firstPositions = new Int32Array(routes.length).fill(NOT_QUEUED);
   for (let stop = 0; stop < stopStations.length; stop++) {
-    if (!state.isMarkedByPreviousRound(stop)) continue;
+    if (!state.isMarkedByPreviousRound(stop)) {
+      continue;
+    }
     for (let edge = offsets[stop]; edge < offsets[stop + 1]; edge++) {
       const routeIndex = routeIndexes[edge];
       firstPositions[routeIndex] = Math.min(firstPositions[routeIndex], positions[edge]);
@@ -54,8 +60,12 @@ function accumulateRoutes(state: SearchState): Int32Array {
 function traverseRoutes(state: SearchState, firstPositions: Int32Array): void {
   const { network, excludedLineIndexes } = state.space;
   for (let routeIndex = 0; routeIndex < firstPositions.length; routeIndex++) {
-    if (firstPositions[routeIndex] === NOT_QUEUED) continue;
-    if (excludedLineIndexes.has(network.routes[routeIndex].lineIndex)) continue;
+    if (firstPositions[routeIndex] === NOT_QUEUED) {
+      continue;
+    }
+    if (excludedLineIndexes.has(network.routes[routeIndex].lineIndex)) {
+      continue;
+    }
     traverseRoute(state, routeIndex, firstPositions[routeIndex]);
   }
 }
@@ -81,7 +91,9 @@ function traverseRoute(state: SearchState, routeIndex: number, firstPosition: nu
       }
     }
 
-    if (!state.isMarkedByPreviousRound(stop) || !canBoard[call]) continue;
+    if (!state.isMarkedByPreviousRound(stop) || !canBoard[call]) {
+      continue;
+    }
     const earliestTrip = findEarliestTrip(network, route, position, readyTimesSec[stop], trip);
     if (
       earliestTrip !== NO_TRIP &&
@@ -104,7 +116,9 @@ function findEarliestTrip(
 ): number {
   const endTrip = currentTrip === NO_TRIP ? route.firstTrip + route.tripCount : currentTrip + 1;
   let trip = currentTrip === NO_TRIP ? estimateTrip(network, route, position, readySec) : endTrip;
-  while (trip < endTrip && getTripDepartureSec(network, trip, position) < readySec) trip++;
+  while (trip < endTrip && getTripDepartureSec(network, trip, position) < readySec) {
+    trip++;
+  }
   while (trip > route.firstTrip && getTripDepartureSec(network, trip - 1, position) >= readySec) {
     trip--;
   }
@@ -119,8 +133,11 @@ function estimateTrip(network: Network, route: Route, position: number, readySec
   let high = route.firstTrip + route.tripCount;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (tripStartsSec[middle] < startSec) low = middle + 1;
-    else high = middle;
+    if (tripStartsSec[middle] < startSec) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low;
 }
@@ -130,9 +147,13 @@ function relaxFootpaths(state: SearchState): void {
   const { footpaths, stopStations } = state.space.network;
   const { offsets, targets, weights: durationsSec } = footpaths;
   for (let stop = 0; stop < stopStations.length; stop++) {
-    if (!state.isReachedInThisRound(stop)) continue;
+    if (!state.isReachedInThisRound(stop)) {
+      continue;
+    }
     const arrivalSec = state.arrivalsSec[stop];
-    if (!state.canImproveTarget(stop, arrivalSec)) continue;
+    if (!state.canImproveTarget(stop, arrivalSec)) {
+      continue;
+    }
     for (let edge = offsets[stop]; edge < offsets[stop + 1]; edge++) {
       state.relaxWalk(stop, arrivalSec, targets[edge], durationsSec[edge]);
     }
@@ -144,7 +165,9 @@ function reachDestination(state: SearchState): Journey | undefined {
   let bestWalk: StopWalk | undefined;
   for (const walk of state.space.egressWalks) {
     const arrivalSec = state.arrivalsSec[walk.stop] + walk.durationSec;
-    if (!state.isReachedInThisRound(walk.stop) || arrivalSec >= state.targetSec) continue;
+    if (!state.isReachedInThisRound(walk.stop) || arrivalSec >= state.targetSec) {
+      continue;
+    }
     state.targetSec = arrivalSec;
     bestWalk = walk;
   }

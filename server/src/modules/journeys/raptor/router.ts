@@ -45,7 +45,9 @@ export async function findJourneys(
     egressWalks: accessWalks,
     excludedLineIndexes,
   };
-  if (!query.isArriveBy) return findOptions(createSearchSpaces(forward, backward), timeSec, query);
+  if (!query.isArriveBy) {
+    return findOptions(createSearchSpaces(forward, backward), timeSec, query);
+  }
 
   const options = await findOptions(
     createSearchSpaces(backward, forward),
@@ -80,7 +82,9 @@ async function findOptions(
     const slackSec = searchIndex === 0 && optionCount > 1 ? FEWER_RIDES_SLACK_SEC : 0;
     const journeys = findParetoJourneys(spaces, { departureSec, latestArrivalSec, slackSec });
     candidates.push(...journeys);
-    if (journeys.length === 0 || selectOptions(candidates, walk).length >= optionCount) break;
+    if (journeys.length === 0 || selectOptions(candidates, walk).length >= optionCount) {
+      break;
+    }
     departureSec = journeys[0].departureSec + NEXT_DEPARTURE_GAP_SEC;
   }
   return selectOptions(candidates, walk).slice(0, optionCount);

@@ -101,7 +101,9 @@ export class SearchState implements StopTimes {
   /** Marks `stop` if the walk improves its ready time. In round 0, `fromStop` has no label yet. */
   relaxWalk(fromStop: number, startSec: number, stop: number, walkSec: number): void {
     const readySec = startSec + walkSec;
-    if (readySec >= this.readyTimesSec[stop] || !this.canImproveTarget(stop, readySec)) return;
+    if (readySec >= this.readyTimesSec[stop] || !this.canImproveTarget(stop, readySec)) {
+      return;
+    }
     this.hasMarkedStops = true;
     this.readyRounds[stop] = this.round;
     this.readyTimesSec[stop] = readySec;
@@ -129,7 +131,9 @@ export class SearchState implements StopTimes {
 /** A time is recorded only if it is lower than the initial one. */
 function createInitialTimes(stopCount: number, oppositeTimesSec?: Int32Array): Int32Array {
   const timesSec = new Int32Array(stopCount);
-  if (!oppositeTimesSec) return timesSec.fill(UNREACHED_SEC);
+  if (!oppositeTimesSec) {
+    return timesSec.fill(UNREACHED_SEC);
+  }
   for (let stop = 0; stop < stopCount; stop++) {
     timesSec[stop] = mirrorTime(oppositeTimesSec[stop]) + 1;
   }
