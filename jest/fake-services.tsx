@@ -40,7 +40,7 @@ function createFakeLocation(
   };
 }
 
-export function createFakeSecureStorage(): SecureStorage {
+function createFakeSecureStorage(): SecureStorage {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,

@@ -7,7 +7,7 @@ import { callApi } from './client';
 import { TIMETABLE_STALE_TIME_MS } from './query-client';
 import type { Network } from './schemas';
 
-export const networksQuery = queryOptions({
+const networksQuery = queryOptions({
   queryKey: ['networks'],
   queryFn: async () => (await callApi((client) => client.GET('/networks'))).items,
   staleTime: TIMETABLE_STALE_TIME_MS,
