@@ -5,8 +5,8 @@ import { openReportSheet } from '../support/report-sheet';
 import { createReport } from '../support/reports';
 import type { Rider } from '../support/rider';
 
-// These steps hold on the sample network and on a real feed: set E2E_GTFS, and E2E_NOW to an
-// instant that its calendar covers.
+// These steps hold on the sample network and on a real feed. With E2E_GTFS, set E2E_NOW to an
+// instant that the feed's calendar covers.
 const NOW = process.env.E2E_NOW ?? '2026-01-13T07:10:00Z';
 const NETWORK_ID = 'ile-de-france';
 const VIEWPORTS = [

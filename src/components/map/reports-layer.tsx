@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import type { Report } from '@/api/schemas';
@@ -72,13 +73,17 @@ function ClusterMarker({
   );
 }
 
+// React Compiler does not memoize the elements of a list one by one.
+const MemoizedReportMarker = memo(ReportMarker);
+const MemoizedClusterMarker = memo(ClusterMarker);
+
 export function ReportsLayer({ pins, onZoomRequest }: ReportsLayerProps): ReactElement[] {
   const now = useNow(FADE_INTERVAL_MS);
   return pins.map(({ lat, lng, splitZoom, reportIds, newestReport }) =>
     reportIds.length === 1 ? (
-      <ReportMarker key={newestReport.id} report={newestReport} now={now} />
+      <MemoizedReportMarker key={newestReport.id} report={newestReport} now={now} />
     ) : (
-      <ClusterMarker
+      <MemoizedClusterMarker
         key={`cluster/${newestReport.id}`}
         lat={lat}
         lng={lng}
