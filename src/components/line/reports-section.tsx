@@ -10,6 +10,7 @@ import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section-header';
 import { SkeletonList } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
 
 import { useLineStrings } from './line.i18n';
 
@@ -33,15 +34,7 @@ export function ReportsSection({ lineId }: { lineId: string }): ReactElement {
         {() => (
           <>
             <HiddenReportsBanner count={hiddenCount} />
-            {reports.length + hiddenCount === 0 && (
-              <ListGroup>
-                <ListRow
-                  icon="account-group-outline"
-                  title={t('noReport')}
-                  subtitle={t('noReportHint')}
-                />
-              </ListGroup>
-            )}
+            {reports.length + hiddenCount === 0 && <Text color="textMuted">{t('noReport')}</Text>}
             {reports.length > 0 && (
               <ListGroup>
                 {shownReports.map((report) => (
