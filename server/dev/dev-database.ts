@@ -1,7 +1,7 @@
 import { createConnection } from 'mysql2/promise';
 
 import { explainConnectionError } from '../src/db/connection-error.js';
-import { getDatabaseName } from '../src/db/database.js';
+import { buildConnectionOptions, getDatabaseName } from '../src/db/database.js';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306/pepin_dev';
 
@@ -16,7 +16,7 @@ async function runDatabaseStatement(statement: string, databaseUrl: string): Pro
   const serverUrl = new URL(databaseUrl);
   serverUrl.pathname = '';
   try {
-    const connection = await createConnection({ uri: serverUrl.href });
+    const connection = await createConnection(buildConnectionOptions(serverUrl.href));
     await connection
       .query(statement, [getDatabaseName(databaseUrl)])
       .finally(() => connection.end());

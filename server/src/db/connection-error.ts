@@ -21,6 +21,14 @@ export function explainConnectionError(error: unknown, databaseUrl: string): unk
         `MySQL at ${host} refused the user "${username}" for the database "${databaseName}". ` +
           'Create a user as the README shows, and set DATABASE_URL.',
       );
+    case 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED':
+      return new OperatorError(
+        `MySQL at ${host} needs TLS for a password login. Append ?ssl={"verifyIdentity":true} to DATABASE_URL.`,
+      );
+    case 'HANDSHAKE_SSL_ERROR':
+      return new OperatorError(
+        `The TLS handshake with MySQL at ${host} failed. For a private authority, set NODE_EXTRA_CA_CERTS.`,
+      );
     case 'ER_BAD_DB_ERROR':
       return new OperatorError(
         `The database "${databaseName}" does not exist at ${host}. Create it, or set DATABASE_URL.`,

@@ -1,13 +1,15 @@
 import { connect, type Socket } from 'node:net';
+import { urlToHttpOptions } from 'node:url';
 
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
-import { createPool, type Pool } from 'mysql2/promise';
+import { type ConnectionOptions, createPool, type Pool } from 'mysql2/promise';
 
 const POOL_SIZE = 10;
 /** Bounds the backlog that builds up during an outage; further queries fail at once. */
 const MAX_QUEUED_QUERY_COUNT = 2000;
 const CONNECT_TIMEOUT_MS = 3000;
 const DEFAULT_SOCKET_TIMEOUT_MS = 15_000;
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const SESSION_STATEMENTS = [
   "SET time_zone = '+00:00', sql_mode = 'TRADITIONAL,ONLY_FULL_GROUP_BY'",
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
@@ -30,10 +32,23 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
+/**
+ * Without TLS, a MySQL 8 password login fetches the server's public key, which an attacker on the
+ * network path could replace. Loopback has no such path.
+ */
+export function buildConnectionOptions(databaseUrl: string): ConnectionOptions {
+  const isLoopback = LOOPBACK_HOSTNAMES.includes(new URL(databaseUrl).hostname);
+  return { uri: databaseUrl, allowPublicKeyRetrieval: isLoopback };
+}
+
 /** mysql2 has no default query timeout: a stalled server would hold each connection forever. */
 function openSocket(databaseUrl: string, timeoutMs: number): Socket {
-  const { hostname, port } = new URL(databaseUrl);
-  const socket = connect({ host: hostname, port: Number(port || 3306), noDelay: true });
+  const { hostname, port } = urlToHttpOptions(new URL(databaseUrl));
+  const socket = connect({
+    host: hostname ?? undefined,
+    port: Number(port || 3306),
+    noDelay: true,
+  });
   return socket.setTimeout(timeoutMs, () => {
     socket.destroy(new Error(`The MySQL connection was inactive for ${timeoutMs} ms`));
   });
@@ -41,7 +56,7 @@ function openSocket(databaseUrl: string, timeoutMs: number): Socket {
 
 export function openDatabase(url: string, socketTimeoutMs = DEFAULT_SOCKET_TIMEOUT_MS): Database {
   const pool = createPool({
-    uri: url,
+    ...buildConnectionOptions(url),
     timezone: 'Z',
     charset: 'utf8mb4',
     connectionLimit: POOL_SIZE,

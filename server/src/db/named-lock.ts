@@ -1,7 +1,7 @@
 import { createConnection, type RowDataPacket } from 'mysql2/promise';
 
 import { computeSha256 } from '../common/hash.js';
-import type { Database } from './database.js';
+import { buildConnectionOptions, type Database } from './database.js';
 
 const QUERY_TIMEOUT_MARGIN_MS = 5000;
 
@@ -16,7 +16,7 @@ export async function runWithNamedLock(
   work: () => Promise<void>,
 ): Promise<boolean> {
   // A lock belongs to its connection, so it cannot come from the pool.
-  const connection = await createConnection({ uri: database.url });
+  const connection = await createConnection(buildConnectionOptions(database.url));
   try {
     // Lock names are global to the MySQL server and limited to 64 characters.
     const [[lock]] = await connection.query<RowDataPacket[]>({

@@ -1,11 +1,13 @@
 import { createConnection } from 'mysql2/promise';
 import { expect, onTestFinished, vi } from 'vitest';
 
+import { buildConnectionOptions } from '../../src/db/database.js';
+
 const WAIT_TIMEOUT_MS = 45_000;
 
 /** Blocks writes to a table, which stops another process at a known point of its transaction. */
 export async function lockTable(databaseUrl: string, tableName: string) {
-  const connection = await createConnection({ uri: databaseUrl });
+  const connection = await createConnection(buildConnectionOptions(databaseUrl));
   onTestFinished(() => connection.end());
   await connection.query('LOCK TABLES ?? READ', [tableName]);
 
