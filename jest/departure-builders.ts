@@ -11,6 +11,7 @@ export function getInstantIn(seconds: number): string {
 export function buildDeparture(overrides: Partial<Departure> = {}): Departure {
   return {
     departureKey: 'departure-1',
+    networkId: 'lyon',
     stopId: 'lyon-bellecour',
     stopName: 'Bellecour',
     lineId: 'lyon-metro-a',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Departure } from '@/api/departures';
 import { AlertBell } from '@/components/alerts/alert-bell';
-import { useNetworkId } from '@/stores/preferences-store';
 
 import { useDepartureLabels } from './use-departure-labels';
 
@@ -15,7 +14,7 @@ export function DepartureBell({ departure, variant }: DepartureBellProps): React
   const { formatName } = useDepartureLabels();
   return (
     <AlertBell
-      networkId={useNetworkId()}
+      networkId={departure.networkId}
       departureKey={departure.departureKey}
       walkMin={departure.walkMin}
       departureLabel={formatName(departure)}

@@ -16,6 +16,7 @@ const MAX_PAGE_SIZE = 200;
 export const DepartureSchema = z
   .object({
     departureKey: DepartureKeySchema,
+    networkId: NetworkIdSchema,
     stopId: IdSchema,
     stopName: z.string(),
     lineId: IdSchema,

@@ -76,6 +76,7 @@ export function serializeDeparture(
   const walkMin = origin ? computeCallWalkMin(timetable, call, origin) : null;
   return {
     departureKey: createDepartureKey(timetable, call),
+    networkId: timetable.networkId,
     stopId: station.id,
     stopName: station.name,
     lineId,
