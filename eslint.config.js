@@ -54,6 +54,7 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       // tsc already checks what these rules check, and they parse every dependency again.

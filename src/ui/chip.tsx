@@ -79,7 +79,9 @@ export function ChipRow({
   isWrapping = false,
   gutter = spacing.lg,
 }: ChipRowProps): ReactElement {
-  if (isWrapping) return <View style={[styles.row, styles.wrapping]}>{children}</View>;
+  if (isWrapping) {
+    return <View style={[styles.row, styles.wrapping]}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal

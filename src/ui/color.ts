@@ -41,7 +41,9 @@ export function getReadableTextColor(backgroundColor: string): string {
 /** Lightens a dark line colour until a bar or rail drawn in it is visible on a card. */
 export function getVisibleColor(hexColor: string): string {
   let color = hexColor;
-  while (getLuminance(color) < MIN_VISIBLE_LUMINANCE) color = lightenColor(color);
+  while (getLuminance(color) < MIN_VISIBLE_LUMINANCE) {
+    color = lightenColor(color);
+  }
   return color;
 }
 

@@ -34,7 +34,9 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   function handleClose(): void {
-    if (!isLoading) onCancel();
+    if (!isLoading) {
+      onCancel();
+    }
   }
 
   return (

@@ -24,10 +24,14 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
   }, [isVisible]);
 
-  if (!isVisible) return null;
+  if (!isVisible) {
+    return null;
+  }
 
   const content = (
     <View
@@ -49,7 +53,9 @@ export function Dialog({
 
   // UIKit refuses to present a Modal while another is being dismissed, as when a menu action opens
   // a confirmation. An overlay has no view controller, and so no such limit.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
   return (
     <Modal
       transparent

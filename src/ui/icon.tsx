@@ -16,7 +16,9 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color = colors.text, label }: IconProps): ReactElement {
   const glyph = <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
-  if (label === undefined) return glyph;
+  if (label === undefined) {
+    return glyph;
+  }
   return (
     <View accessible role="img" aria-label={label}>
       {glyph}

@@ -25,6 +25,8 @@ function AndroidKeyboardPadding({ style, ...viewProps }: KeyboardPaddingProps): 
  * Android needs it too: it draws edge to edge and does not resize the window.
  */
 export function KeyboardPadding(props: KeyboardPaddingProps): ReactElement {
-  if (Platform.OS === 'android') return <AndroidKeyboardPadding {...props} />;
+  if (Platform.OS === 'android') {
+    return <AndroidKeyboardPadding {...props} />;
+  }
   return <KeyboardAvoidingView {...props} behavior="padding" />;
 }

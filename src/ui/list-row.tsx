@@ -40,7 +40,9 @@ function SelectionMark({
   role = 'radio',
 }: Pick<ListRowProps, 'isSelected' | 'role'>): ReactElement {
   const icons = SELECTION_ICONS[role];
-  if (isSelected) return <Icon name={icons.selected} size={22} />;
+  if (isSelected) {
+    return <Icon name={icons.selected} size={22} />;
+  }
   return <Icon name={icons.unselected} size={22} color={colors.borderStrong} />;
 }
 

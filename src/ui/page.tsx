@@ -43,7 +43,9 @@ function PageContent({
     isPadded && styles.padded,
     { paddingBottom: bottomInset + (isPadded ? spacing.xl : 0) },
   ];
-  if (!isScrollable) return <View style={[styles.fill, contentStyle]}>{children}</View>;
+  if (!isScrollable) {
+    return <View style={[styles.fill, contentStyle]}>{children}</View>;
+  }
   return (
     <ScrollView
       ref={scrollRef}

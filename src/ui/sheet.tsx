@@ -101,8 +101,11 @@ export function Sheet({
 
   function requestClose(): void {
     Keyboard.dismiss();
-    if (onCloseRequest) onCloseRequest();
-    else sheetRef.current?.close();
+    if (onCloseRequest) {
+      onCloseRequest();
+    } else {
+      sheetRef.current?.close();
+    }
   }
 
   const slots = {

@@ -22,7 +22,9 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (toast === null) return undefined;
+    if (toast === null) {
+      return undefined;
+    }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
     const timeoutId = setTimeout(hideToast, durationMs);
@@ -31,7 +33,9 @@ export function ToastHost(): ReactElement | null {
     };
   }, [toast]);
 
-  if (toast === null) return null;
+  if (toast === null) {
+    return null;
+  }
 
   const { foreground, background } = toneColors[toast.tone];
   const content = (
@@ -50,7 +54,9 @@ export function ToastHost(): ReactElement | null {
   );
 
   // On iOS a sheet route is presented above the root view, which would cover the toast.
-  if (Platform.OS !== 'ios') return content;
+  if (Platform.OS !== 'ios') {
+    return content;
+  }
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
       {content}

@@ -17,7 +17,9 @@ export function useLoopProgress(isEnabled: boolean): SharedValue<number> {
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!isEnabled || isMotionReduced) return undefined;
+    if (!isEnabled || isMotionReduced) {
+      return undefined;
+    }
     progress.set(
       withRepeat(withTiming(1, { duration: durationsMs.pulse, easing: Easing.linear }), -1),
     );

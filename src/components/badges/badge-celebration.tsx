@@ -70,7 +70,9 @@ export function BadgeCelebration(): ReactElement | null {
   const buildKey = ({ code, earnedAt }: BadgeProgress): string => [code, earnedAt].join();
   const badge = data?.items.find((item) => item.isNew && !dismissedKeys.includes(buildKey(item)));
 
-  if (badge === undefined || !canShow) return null;
+  if (badge === undefined || !canShow) {
+    return null;
+  }
   return (
     <CelebrationCard
       key={badge.code}

@@ -50,7 +50,9 @@ export function PagedList<Item extends { id: string | number }>({
       }
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       onEndReached={() => {
-        if (hasNextPage && !isFetching) void fetchNextPage();
+        if (hasNextPage && !isFetching) {
+          void fetchNextPage();
+        }
       }}
     />
   );

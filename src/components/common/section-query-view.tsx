@@ -20,8 +20,12 @@ export function SectionQueryView<Data>({
   children,
 }: SectionQueryViewProps<Data>): ReactNode {
   const t = useCommonStrings();
-  if (query.data !== undefined) return children(query.data);
-  if (query.error !== null) return <QueryError query={query} isCompact />;
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.error !== null) {
+    return <QueryError query={query} isCompact />;
+  }
   return (
     <SkeletonGroup label={t('loading')}>
       <Skeleton height={skeletonHeight} radius={radii.lg} />

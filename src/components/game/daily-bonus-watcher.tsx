@@ -28,7 +28,9 @@ export function DailyBonusWatcher(): null {
   }, [day]);
 
   useEffect(() => {
-    if (bonus !== undefined && bonus.grantedFleez > 0) announceBonus(bonus.grantedFleez);
+    if (bonus !== undefined && bonus.grantedFleez > 0) {
+      announceBonus(bonus.grantedFleez);
+    }
   }, [bonus]);
 
   return null;

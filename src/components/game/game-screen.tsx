@@ -36,7 +36,9 @@ function useGameRefresh(): void {
       hasBeenHidden.current = true;
       return undefined;
     }
-    if (hasBeenHidden.current) void refreshGame();
+    if (hasBeenHidden.current) {
+      void refreshGame();
+    }
     const timer = setInterval(() => void refreshGame(), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isVisible]);

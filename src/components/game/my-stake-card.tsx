@@ -17,7 +17,9 @@ export function MyStakeCard({ prediction }: { prediction: Prediction }): ReactEl
   const { formatLineName } = useLineLabels();
   const { myStake, candidates } = prediction;
   const candidate = candidates.find(({ lineId }) => lineId === myStake?.lineId);
-  if (myStake?.outcome !== 'pending' || candidate === undefined) return null;
+  if (myStake?.outcome !== 'pending' || candidate === undefined) {
+    return null;
+  }
 
   const line = formatLineName(candidate.line);
   const title = t('myStake', { amount: formatFleez(myStake.amount), line });

@@ -103,7 +103,9 @@ function SignedOutCard(): ReactElement {
 
 export function PlayerCard(): ReactElement | undefined {
   const user = useMe().data;
-  if (useSession() === null) return <SignedOutCard />;
+  if (useSession() === null) {
+    return <SignedOutCard />;
+  }
   return user && <SignedInCard user={user} />;
 }
 

@@ -29,7 +29,9 @@ function useStakeSummary({ candidates }: Prediction, stake: Stake | null): strin
   const { formatFleez } = useGameLabels();
   const { formatLineName } = useLineLabels();
   const line = candidates.find(({ lineId }) => lineId === stake?.lineId)?.line;
-  if (stake === null || line === undefined || stake.outcome === 'won') return undefined;
+  if (stake === null || line === undefined || stake.outcome === 'won') {
+    return undefined;
+  }
   const values = { amount: formatFleez(stake.amount), line: formatLineName(line) };
   return t(stake.outcome === 'refunded' ? 'refundedStake' : 'lostStake', values);
 }

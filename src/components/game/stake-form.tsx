@@ -143,7 +143,9 @@ export function StakeForm(props: StakeFormProps): ReactElement {
         isDisabled={amount === null}
         isLoading={isPending}
         onPress={() => {
-          if (amount !== null) requireSignIn(() => void submitStake(amount));
+          if (amount !== null) {
+            requireSignIn(() => void submitStake(amount));
+          }
         }}
       />
     </View>

@@ -29,7 +29,9 @@ export function useStakeSelection(game: Game | undefined): StakeSelection | unde
   const fleezBalance = useMe().data?.fleezBalance;
   const [chosenDay, setChosenDay] = useState<GameDay>();
   const [choice, setChoice] = useState<{ predictionId: string; lineId: string }>();
-  if (game === undefined) return undefined;
+  if (game === undefined) {
+    return undefined;
+  }
 
   const { todayPrediction, tomorrowPrediction, maxStakeFleez } = game;
   const isTomorrow = (chosenDay ?? getDefaultDay(game)) === 'tomorrow';

@@ -11,6 +11,8 @@ export function useMarkThreadRead(reportId: string): void {
   const isFocused = useIsFocused();
   const shouldMark = useIsForeground() && isFocused && unreadCount > 0;
   useEffect(() => {
-    if (shouldMark) markRead({ upToId: latestId, reportId });
+    if (shouldMark) {
+      markRead({ upToId: latestId, reportId });
+    }
   }, [shouldMark, latestId, reportId, markRead]);
 }

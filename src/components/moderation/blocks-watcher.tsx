@@ -11,7 +11,9 @@ export function BlocksWatcher(): null {
     .data?.map(({ id }) => id)
     .join();
   useEffect(() => {
-    if (hasBlocks) void refetch();
+    if (hasBlocks) {
+      void refetch();
+    }
   }, [hasBlocks, reportIds, refetch]);
   return null;
 }

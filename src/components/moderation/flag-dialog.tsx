@@ -37,7 +37,9 @@ export function FlagDialog({ item, onClose }: FlagDialogProps): ReactElement {
 
   function sendFlag(): void {
     // The third flag unmounts this dialog, which would cancel the callbacks of `mutate`.
-    if (selectedReason) flagItem(selectedReason).then(finishFlag, () => undefined);
+    if (selectedReason) {
+      flagItem(selectedReason).then(finishFlag, () => undefined);
+    }
   }
 
   return (

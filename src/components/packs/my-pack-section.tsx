@@ -41,7 +41,9 @@ function MyPack({ packId }: { packId: string }): ReactElement {
 export function MyPackSection(): ReactElement {
   const t = usePackStrings();
   const packId = useMe().data?.packId;
-  if (packId) return <MyPack packId={packId} />;
+  if (packId) {
+    return <MyPack packId={packId} />;
+  }
   return (
     <Section title={t('myPack')}>
       <Card>

@@ -26,7 +26,9 @@ export function NewPackSheet(): ReactElement {
     : getErrorMessage(error);
 
   function submitName(): void {
-    if (isPending) return;
+    if (isPending) {
+      return;
+    }
     createPack(name, {
       onSuccess: ({ id }) => {
         playSuccessHaptic();
@@ -55,7 +57,9 @@ export function NewPackSheet(): ReactElement {
         value={text}
         onChangeText={(newText) => {
           setText(newText);
-          if (error) reset();
+          if (error) {
+            reset();
+          }
         }}
         onSubmitEditing={submitName}
         autoCapitalize="words"

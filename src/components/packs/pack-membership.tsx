@@ -52,11 +52,15 @@ export function PackMembership({ pack }: { pack: Pack }): ReactElement {
     });
   }
 
-  if (myPackId === pack.id) return <LeaveButton pack={pack} />;
+  if (myPackId === pack.id) {
+    return <LeaveButton pack={pack} />;
+  }
   if (pack.memberCount >= pack.maxMemberCount && !isPending) {
     return <Banner tone="warning" message={t('fullHint')} />;
   }
-  if (myPackId) return <Banner message={t('otherPackHint')} />;
+  if (myPackId) {
+    return <Banner message={t('otherPackHint')} />;
+  }
   return (
     <Button label={t('join')} isLoading={isPending} onPress={() => requireSignIn(submitJoining)} />
   );

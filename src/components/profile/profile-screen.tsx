@@ -76,7 +76,9 @@ export function ProfileScreen(): ReactElement {
   // The tab stays mounted, and a role, a suspension or premium can change on the server.
   const shouldRefetch = useIsFocused() && isSignedIn;
   useEffect(() => {
-    if (shouldRefetch) void refetch({ cancelRefetch: false });
+    if (shouldRefetch) {
+      void refetch({ cancelRefetch: false });
+    }
   }, [shouldRefetch, refetch]);
 
   return (

@@ -82,7 +82,9 @@ export function CommentBox({ reportId, inputRef, onSent }: CommentBoxProps): Rea
         value={text}
         onChangeText={(nextText) => {
           updateCommentDraft(reportId, { text: nextText });
-          if (creation.isError) creation.reset();
+          if (creation.isError) {
+            creation.reset();
+          }
         }}
         style={styles.input}
         trailing={

@@ -28,7 +28,9 @@ useSessionStore.subscribe(({ session, isRejected }, previous) => {
   if (isRejected && previous.session !== null) {
     rejectedUserId = previous.session.userId;
   } else if (session !== null && rejectedUserId !== undefined) {
-    if (session.userId !== rejectedUserId) clearDrafts();
+    if (session.userId !== rejectedUserId) {
+      clearDrafts();
+    }
     rejectedUserId = undefined;
   }
 });

@@ -21,7 +21,9 @@ export function NetworkScreen(): ReactElement {
   function chooseNetwork(networkId: NetworkId): void {
     setNetworkId(networkId);
     // Every screen reads the device's choice, so a failure to update the account changes nothing.
-    if (isSignedIn) updateMe({ networkId });
+    if (isSignedIn) {
+      updateMe({ networkId });
+    }
     navigateBack();
   }
 

@@ -44,13 +44,17 @@ export function CodeStep({ sentCode, onResent, onChangeEmail }: CodeStepProps): 
   function verifyCode(fullCode: string): void {
     verification.mutate(fullCode, {
       onError: (refusal) => {
-        if (!isTransientError(refusal)) setCode('');
+        if (!isTransientError(refusal)) {
+          setCode('');
+        }
       },
     });
   }
 
   function changeCode(newCode: string): void {
-    if (verification.isPending || newCode === code) return;
+    if (verification.isPending || newCode === code) {
+      return;
+    }
     setCode(newCode);
     verification.reset();
     if (newCode.length === CODE_LENGTH) {

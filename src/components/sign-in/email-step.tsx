@@ -60,7 +60,9 @@ export function EmailStep({ previousCode, onSent }: EmailStepProps): ReactElemen
         value={text}
         onChangeText={(newText) => {
           setText(newText);
-          if (error) reset();
+          if (error) {
+            reset();
+          }
         }}
         onSubmitEditing={submitEmail}
         submitBehavior="submit"

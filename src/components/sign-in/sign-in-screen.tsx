@@ -18,14 +18,18 @@ export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<'email' | 'code' | 'name'>('email');
   const isComplete = me?.hasAcceptedTerms === true;
   // The last step stays on screen while the page closes.
-  if (me?.hasAcceptedTerms === false && step !== 'name') setStep('name');
+  if (me?.hasAcceptedTerms === false && step !== 'name') {
+    setStep('name');
+  }
 
   const onComplete = useEffectEvent(() => {
     playSuccessHaptic();
     finishSignIn();
   });
   useEffect(() => {
-    if (isComplete) onComplete();
+    if (isComplete) {
+      onComplete();
+    }
   }, [isComplete]);
 
   if (step === 'name' && me) {

@@ -48,7 +48,9 @@ export function useCodeRequest(
 
   return {
     requestCode: (email) => {
-      if (isPending || waitS > 0) return;
+      if (isPending || waitS > 0) {
+        return;
+      }
       setRetryAt(undefined);
       mutate(email, { onSuccess: onSent, onError: storeRetryAfter });
     },

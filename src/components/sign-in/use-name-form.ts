@@ -33,7 +33,9 @@ export function useNameForm(initialName: string, onSaved?: () => void): NameForm
       value: text,
       onChangeText: (newText) => {
         setText(newText);
-        if (error) reset();
+        if (error) {
+          reset();
+        }
       },
       autoCapitalize: 'words',
       autoCorrect: false,
@@ -41,7 +43,9 @@ export function useNameForm(initialName: string, onSaved?: () => void): NameForm
     },
     isSaving: isPending,
     saveName: (otherChanges) => {
-      if (isPending) return;
+      if (isPending) {
+        return;
+      }
       const displayName = text.trim().replaceAll(/\s+/g, ' ');
       mutate({ ...otherChanges, displayName }, { onSuccess: onSaved });
     },

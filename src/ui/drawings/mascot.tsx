@@ -31,8 +31,12 @@ const MASCOTS: Record<MascotId, { Animal: ComponentType<MoodProps>; avatarColor:
 };
 
 function MoodEffects({ mood }: MoodProps): ReactElement | null {
-  if (mood === 'sleepy') return <Stroke d="M97 24h6l-6 7h6m3-22h9l-9 10h9" color={palette.sky} />;
-  if (mood !== 'celebrating') return null;
+  if (mood === 'sleepy') {
+    return <Stroke d="M97 24h6l-6 7h6m3-22h9l-9 10h9" color={palette.sky} />;
+  }
+  if (mood !== 'celebrating') {
+    return null;
+  }
   return (
     <>
       <Sparkle x={12} y={24} radius={7} color={palette.gold} />
